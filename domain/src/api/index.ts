@@ -1,0 +1,14 @@
+import { accountEndpoints } from './accounts';
+import { deliveryEndpoints } from './deliveries';
+import { orderingEndpoints } from './ordering';
+import { stockEndpoints } from './stock';
+
+export * from './endpoint';
+
+/** Every route. The server, the phone and the command are all built on this table. */
+export const api = {
+  ...accountEndpoints,
+  ...orderingEndpoints,
+  ...deliveryEndpoints,
+  ...stockEndpoints,
+};

@@ -1,0 +1,128 @@
+import { z } from 'zod';
+
+import { locationName, orderChannel } from './chain';
+import {
+  authored,
+  date,
+  id,
+  instant,
+  note,
+  pageQuery,
+  text,
+  version,
+} from './fields';
+import { limits } from './limits';
+import { line, oneLinePerProduct, pieces } from './lines';
+import { slot } from './schedule';
+import { deliveryStatus, palletStatuses, statusEvent } from './status';
+import { unit } from './units';
+
+export const deliverySummary = z.object({
+  id,
+  number: z.string(),
+  version,
+  orderId: id.nullable(),
+  toId: id.nullable(),
+  /** The number of its order or transfer. */
+  reference: z.string(),
+  /** Null for a transfer. */
+  channel: orderChannel.nullable(),
+  locationId: id,
+  location: locationName,
+  driverId: id.nullable(),
+  driverName: z.string().nullable(),
+  date,
+  slot,
+  stopSeq: z.int(),
+  qrCode: z.string(),
+  status: deliveryStatus,
+  failureReason: z.string().nullable(),
+  partial: z.boolean(),
+  /** Withdrawn or planned again. A void delivery cannot be received. */
+  voided: z.boolean(),
+  lineCount: z.int(),
+  palletCount: z.int(),
+  receiptId: id.nullable(),
+  receivedAt: instant.nullable(),
+  receivedByName: z.string().nullable(),
+});
+export type DeliverySummary = z.infer<typeof deliverySummary>;
+
+/** `qty` and `pieces` are what was shipped, which is what the outlet expects. It may be 0. */
+export const deliveryLine = line.extend({ orderedPieces: pieces });
+export type DeliveryLine = z.infer<typeof deliveryLine>;
+
+export const pallet = z.object({
+  id,
+  deliveryId: id,
+  /** The 3 of "3 of 14". */
+  position: z.int(),
+  qrCode: z.string(),
+  status: z.enum(palletStatuses),
+  /** Null when the warehouse did not say what is on it. */
+  lines: z.array(z.object({ productId: id, pieces })).nullable(),
+});
+export type Pallet = z.infer<typeof pallet>;
+
+export const delivery = deliverySummary.extend({
+  lines: z.array(deliveryLine),
+  pallets: z.array(pallet),
+  events: z.array(statusEvent),
+});
+export type Delivery = z.infer<typeof delivery>;
+
+const shippedLines = oneLinePerProduct(
+  z.object({
+    productId: id,
+    /** By default the unit that was ordered. */
+    unit: unit.optional(),
+    qty: z.int().min(0).max(limits.quantity),
+  }),
+);
+
+export const scannedCode = text(500).min(1);
+
+export const palletLimitRefusal = `At most ${limits.palletsPerDelivery} pallets a delivery`;
+
+export const deliveryPlan = z
+  .object({
+    orderId: id.nullish(),
+    toId: id.nullish(),
+    driverId: id.nullish(),
+    date: date.optional(),
+    slot: slot.optional(),
+    stopSeq: z.int().min(0).max(9_999).optional(),
+    partial: z.boolean().optional(),
+    /** By default all that is not yet shipped. When given, a product left out ships 0. */
+    lines: shippedLines.optional(),
+    pallets: z
+      .array(
+        z.object({
+          qrCode: scannedCode.optional(),
+          lines: shippedLines.optional(),
+        }),
+      )
+      .max(limits.palletsPerDelivery, palletLimitRefusal)
+      .default([]),
+  })
+  .refine(plan => !plan.orderId !== !plan.toId, 'Give either orderId or toId');
+export type DeliveryPlan = z.infer<typeof deliveryPlan>;
+
+export const deliveryMove = authored
+  .extend({
+    status: deliveryStatus.exclude(['planned']),
+    reason: note.optional(),
+    /** When the driver pressed the button, which may be long before it arrives. */
+    at: instant.optional(),
+  })
+  .refine(move => move.status !== 'failed' || Boolean(move.reason), {
+    path: ['reason'],
+    message: 'A failed delivery needs a reason',
+  });
+export type DeliveryMove = z.infer<typeof deliveryMove>;
+
+/** Newest first. */
+export const deliveriesQuery = pageQuery.extend({
+  date: date.optional(),
+  status: deliveryStatus.optional(),
+});

@@ -1,0 +1,71 @@
+import { z } from 'zod';
+
+import { locationName } from './chain';
+import { authored, id, instant, note, pageQuery, version } from './fields';
+import { line, lineInput, lineTotals, oneLinePerProduct } from './lines';
+import { returnStatus, statusEvent } from './status';
+
+export const returnKinds = ['outlet', 'to_dc'] as const;
+export const returnKind = z.enum(returnKinds);
+export type ReturnKind = z.infer<typeof returnKind>;
+
+export const returnReasons = [
+  'damaged',
+  'expired',
+  'wrong_item',
+  'excess',
+] as const;
+export const returnReason = z.enum(returnReasons);
+export type ReturnReason = z.infer<typeof returnReason>;
+
+export const returnInput = authored.extend({
+  /** Lines of different DCs become separate returns; the first keeps this id. */
+  id,
+  kind: returnKind,
+  note: note.optional(),
+  lines: oneLinePerProduct(lineInput.extend({ reason: returnReason })).min(
+    1,
+    'A return needs at least one line',
+  ),
+});
+export type ReturnInput = z.infer<typeof returnInput>;
+
+export const returnSummary = lineTotals.extend({
+  id,
+  number: z.string(),
+  version,
+  kind: returnKind,
+  status: returnStatus,
+  locationId: id,
+  location: locationName,
+  dcId: id,
+  dcName: z.string(),
+  createdBy: id,
+  createdByName: z.string(),
+  createdAt: instant,
+});
+export type ReturnSummary = z.infer<typeof returnSummary>;
+
+export const returnDetail = returnSummary.extend({
+  note: z.string(),
+  rejectionReason: z.string().nullable(),
+  lines: z.array(line.extend({ reason: returnReason })),
+  events: z.array(statusEvent),
+});
+export type Return = z.infer<typeof returnDetail>;
+
+export const returnMove = authored
+  .extend({
+    status: returnStatus.exclude(['requested']),
+    reason: note.optional(),
+  })
+  .refine(move => move.status !== 'rejected' || Boolean(move.reason), {
+    path: ['reason'],
+    message: 'A rejection needs a reason',
+  });
+export type ReturnMove = z.infer<typeof returnMove>;
+
+/** Newest first. A driver sees only their DC's approved and collected returns. */
+export const returnsQuery = pageQuery.extend({
+  status: returnStatus.optional(),
+});
