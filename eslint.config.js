@@ -49,7 +49,7 @@ const zones = [
   ...features.map(name => ({
     target: `mobile/src/features/${name}`,
     from: 'mobile/src/features',
-    except: [name, ...sharedFeatures],
+    except: [...new Set([name, ...sharedFeatures])],
     message: 'Features meet through data/ and by navigating to a route.',
   })),
   { target: 'domain', from: ['mobile', 'packages'] },

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+
 import { category, productsPage, productsQuery } from '../catalogue';
 import { orderChannel } from '../chain';
 import { draftEdit, editedDraft, submission } from '../drafts';

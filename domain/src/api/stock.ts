@@ -1,4 +1,5 @@
 import { z } from 'zod';
+
 import { dashboard } from '../dashboard';
 import { authored, pageOf, pageQuery, text } from '../fields';
 import {
