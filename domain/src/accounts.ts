@@ -17,7 +17,12 @@ export const newPassword = typedPassword.min(
   `At least ${limits.passwordMinimum} characters`,
 );
 
-export const credentials = z.object({ email, password: typedPassword });
+export const credentials = z.object({
+  email,
+  password: typedPassword,
+  /** A random id that the phone keeps. Once it has signed in, others' wrong guesses cannot throttle it. */
+  installId: text(100).optional(),
+});
 export type Credentials = z.infer<typeof credentials>;
 
 export const passwordChange = z.object({
