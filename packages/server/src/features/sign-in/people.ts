@@ -1,0 +1,65 @@
+import { createHash } from 'node:crypto';
+
+import type { Profile } from '@outlet-link/domain';
+
+import type { Db } from '../../db/database';
+import type { Caller } from '../../http/callers';
+import { Refusal } from '../../http/refusal';
+import { earlier, minute } from '../../time';
+
+const accessTokenLife = 15 * minute;
+
+export const hashOf = (secret: string): string =>
+  createHash('sha256').update(secret).digest('base64url');
+
+/** A profile as stored: it may have no role, and then no workplace. */
+export type StoredProfile = Omit<Profile, 'role'> & {
+  role: Profile['role'] | null;
+};
+
+/** Joins the workplace `w` to `profiles p`. */
+export const workplaceJoin = `left join locations w
+  on w.id = case p.role when 'outlet' then p.location_id else p.dc_id end`;
+
+export const profileColumns = `p.id, p.id as auth_uid, p.email, p.name, p.role, p.active,
+  case p.role when 'outlet' then w.id end as location_id,
+  coalesce(w.dc_id, w.id) as dc_id,
+  json_build_object('id', w.id, 'code', w.code, 'name', w.name, 'type', w.type,
+                    'timeZone', w.time_zone) as location`;
+
+export const inactiveAccount = (): Refusal =>
+  new Refusal(
+    'account_inactive',
+    'Account not active – contact your administrator',
+  );
+
+export const isActive = (profile: StoredProfile): profile is Profile =>
+  profile.active && profile.role !== null;
+
+/** Read afresh on every request, so that a reset, a move or a disabled account bites at once. */
+export async function personHolding(
+  db: Db,
+  accessToken: string,
+  now: Date,
+): Promise<Caller | undefined> {
+  const [row] = await db.query<StoredProfile & { signInId: string }>(
+    `select t.sign_in_id, ${profileColumns}
+     from token_pairs t
+     join sign_ins s on s.id = t.sign_in_id
+     join profiles p on p.id = s.profile_id ${workplaceJoin}
+     where t.access_hash = $1 and t.issued_at > $2`,
+    [hashOf(accessToken), earlier(now, accessTokenLife)],
+  );
+  if (!row) return undefined;
+  const { signInId, ...profile } = row;
+  if (!isActive(profile)) throw inactiveAccount();
+  return {
+    kind: profile.role,
+    profileId: profile.id,
+    name: profile.name,
+    signInId,
+    locationId: profile.location.id,
+    dcId: profile.dcId ?? profile.location.id,
+    profile,
+  };
+}

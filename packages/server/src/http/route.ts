@@ -1,0 +1,126 @@
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { z } from 'zod';
+
+import { type Endpoint, headerNames, type ReplyOf } from '@outlet-link/domain';
+
+import type { Db } from '../db/database';
+import type { Services } from '../services';
+import {
+  type Access,
+  type Caller,
+  type CallerKind,
+  checkAuthor,
+} from './callers';
+import { claimKey } from './idempotency';
+
+type Parsed<E, Part extends string> =
+  E extends Record<Part, z.ZodType> ? z.output<E[Part]> : undefined;
+
+export interface Context<
+  E extends Endpoint,
+  A extends Access = Access,
+> extends Services {
+  /** In a write, its transaction. Reach the database through this alone. */
+  db: Db;
+  now: Date;
+  caller: A extends readonly (infer Kind extends CallerKind)[]
+    ? Caller<Kind>
+    : null;
+  params: Parsed<E, 'params'>;
+  query: Parsed<E, 'query'>;
+  body: Parsed<E, 'body'>;
+  request: FastifyRequest;
+  reply: FastifyReply;
+}
+
+type Result<E extends Endpoint> = E extends { produces: string }
+  ? unknown
+  : ReplyOf<E>;
+
+interface Upload {
+  bytes: Uint8Array;
+}
+
+interface Definition<
+  E extends Endpoint,
+  A extends Access,
+  U extends Upload,
+  Kept,
+> {
+  access: A;
+  /** Reads a body that is not JSON, before the transaction opens. Its bytes stand for the body. */
+  upload?(context: Context<E, A>): Promise<U>;
+  handle(context: Context<E, A> & { upload: U }): Promise<Result<E>>;
+  /**
+   * A write runs in one transaction with its Idempotency-Key, and by default its
+   * whole reply is kept for replays. `keep` and `restore` keep less. With 'never'
+   * nothing is kept, as a reply with a secret needs, and no transaction is opened.
+   */
+  replay?:
+    | 'never'
+    | {
+        keep(reply: Result<E>): Kept;
+        restore(kept: Kept, context: Context<E, A>): Promise<Result<E>>;
+      };
+}
+
+export interface Route {
+  endpoint: Endpoint;
+  access: Access;
+  answer(
+    services: Services,
+    request: FastifyRequest,
+    reply: FastifyReply,
+  ): Promise<unknown>;
+}
+
+export interface Feature {
+  routes: Route[];
+  /** Housekeeping, run hourly by every process. */
+  upkeep?(services: Services): Promise<void>;
+}
+
+export function route<
+  E extends Endpoint,
+  const A extends Access,
+  U extends Upload = never,
+  Kept = never,
+>(
+  endpoint: E,
+  { access, upload: receive, handle, replay }: Definition<E, A, U, Kept>,
+): Route {
+  const answer: Route['answer'] = async (services, request, reply) => {
+    const { caller, params, query, body, arrivedAt: now, log } = request;
+    const context = {
+      ...services,
+      ...{ log, now, caller, params, query, body, request, reply },
+    } as Context<E, A>;
+    const upload = (await receive?.(context)) as U;
+    if (endpoint.method === 'GET' || replay === 'never' || !caller) {
+      return handle({ ...context, upload });
+    }
+
+    return services.db.transaction(async db => {
+      const key = request.headers[headerNames.idempotencyKey];
+      const claim = key
+        ? await claimKey(db, {
+            owner: caller.profileId ?? caller.kind,
+            key: String(key),
+            target: `${request.method} ${request.url}`,
+            body: receive ? upload.bytes : request.bodyText,
+            at: now,
+          })
+        : undefined;
+      if (claim && !claim.isFirst) {
+        return replay
+          ? replay.restore(claim.outcome as Kept, { ...context, db })
+          : claim.outcome;
+      }
+      checkAuthor(caller, body ?? query);
+      const result = await handle({ ...context, db, upload });
+      await claim?.keep(replay ? replay.keep(result) : result);
+      return result;
+    });
+  };
+  return { endpoint, access, answer };
+}

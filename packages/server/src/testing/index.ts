@@ -1,0 +1,9 @@
+export { createClient, type TestClient } from './client';
+export type { Fault, InjectedFault } from './faults';
+export { freePort } from './ports';
+export { createDatabase, postgresProgram, startPostgres } from './postgres';
+export {
+  startTestServer,
+  type TestServer,
+  type TestServerOptions,
+} from './testServer';
