@@ -1,0 +1,11 @@
+import { KitProvider, Loading, Page } from '@/components';
+
+export function App() {
+  return (
+    <KitProvider>
+      <Page>
+        <Loading />
+      </Page>
+    </KitProvider>
+  );
+}

@@ -1,0 +1,136 @@
+import { ScrollView, View } from 'react-native';
+
+import { makeStyles, radius, size, space } from '@/theme';
+
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+}
+
+export interface ChoiceProps<Value> {
+  /** Names the whole group for screen readers. */
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange(value: Value): void;
+}
+
+/** One choice of many, on a line that scrolls sideways. */
+export function FilterChips<Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChoiceProps<Value>) {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+    >
+      <View role="radiogroup" aria-label={label} style={styles.chips}>
+        {options.map(option => {
+          const chosen = option.value === value;
+          return (
+            <Touchable
+              key={String(option.value)}
+              role="radio"
+              aria-checked={chosen}
+              onPress={() => onChange(option.value)}
+              style={styles.chipTarget}
+            >
+              <View style={[styles.chip, chosen && styles.chosenChip]}>
+                <Text
+                  variant="callout"
+                  tone={chosen ? 'onSolid' : 'neutral'}
+                  style={styles.label}
+                >
+                  {option.label}
+                </Text>
+              </View>
+            </Touchable>
+          );
+        })}
+      </View>
+    </ScrollView>
+  );
+}
+
+/** Two to four views of one screen. */
+export function Tabs<Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChoiceProps<Value>) {
+  const styles = useStyles();
+  return (
+    <View role="tablist" aria-label={label} style={styles.tabs}>
+      {options.map(option => {
+        const chosen = option.value === value;
+        return (
+          <Touchable
+            key={String(option.value)}
+            role="tab"
+            aria-selected={chosen}
+            onPress={() => onChange(option.value)}
+            style={styles.tabTarget}
+          >
+            <View style={[styles.tab, chosen && styles.chosenTab]}>
+              <Text
+                variant="callout"
+                tone={chosen ? undefined : 'neutral'}
+                centered
+                style={styles.label}
+              >
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ dark, colors, tones }) => ({
+  scroller: { flexGrow: 0, marginHorizontal: -space.lg },
+  chips: { flexDirection: 'row', paddingHorizontal: space.lg - space.xs },
+  chipTarget: {
+    minHeight: size.touch,
+    justifyContent: 'center',
+    paddingHorizontal: space.xs,
+    borderRadius: radius.pill,
+  },
+  chip: {
+    paddingHorizontal: 14,
+    paddingVertical: 7,
+    borderRadius: radius.pill,
+    backgroundColor: tones.neutral.tint,
+  },
+  chosenChip: { backgroundColor: tones.accent.solid },
+  label: { fontWeight: '600' },
+  tabs: {
+    flexDirection: 'row',
+    borderRadius: radius.card + 3,
+    backgroundColor: dark ? colors.card : tones.neutral.tint,
+  },
+  tabTarget: {
+    flex: 1,
+    minHeight: size.touch,
+    padding: 3,
+    borderRadius: radius.card + 3,
+  },
+  tab: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    padding: space.xs,
+    borderRadius: radius.card,
+  },
+  chosenTab: { backgroundColor: dark ? tones.neutral.solid : colors.card },
+}));

@@ -1,0 +1,1 @@
+export const driving = {} as const;

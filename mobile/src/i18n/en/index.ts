@@ -1,0 +1,14 @@
+export { account } from './account';
+export { catalogue } from './catalogue';
+export { common } from './common';
+export { dc } from './dc';
+export { driving } from './driving';
+export { home } from './home';
+export { lines } from './lines';
+export { ordering } from './ordering';
+export { receiving } from './receiving';
+export { returns } from './returns';
+export { scanning } from './scanning';
+export { sync } from './sync';
+export { transfers } from './transfers';
+export { writeOffs } from './writeOffs';

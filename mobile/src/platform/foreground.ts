@@ -1,0 +1,10 @@
+import { AppState } from 'react-native';
+
+export function onForegroundChange(
+  listener: (inFront: boolean) => void,
+): () => void {
+  const subscription = AppState.addEventListener('change', state =>
+    listener(state === 'active'),
+  );
+  return () => subscription.remove();
+}

@@ -1,0 +1,33 @@
+import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+
+import { databaseName, StorageUnavailable } from './sqlite.shared';
+
+export { StorageUnavailable };
+
+/** On a reload, the old page lets go of its lock a moment after the new one starts. */
+const handOverMs = 3000;
+
+let holdsLock = false;
+
+/** Takes a lock that the browser frees when this page goes. */
+function claimStorage(): Promise<void> {
+  return new Promise((resolve, reject) => {
+    navigator.locks
+      .request(
+        databaseName,
+        { signal: AbortSignal.timeout(handOverMs) },
+        () => {
+          holdsLock = true;
+          resolve();
+          return new Promise<never>(() => {});
+        },
+      )
+      .catch(() => reject(new StorageUnavailable('other_tab')));
+  });
+}
+
+export async function openSqlite(): Promise<SQLiteDatabase> {
+  if (!window.isSecureContext) throw new StorageUnavailable('insecure_context');
+  if (!holdsLock) await claimStorage();
+  return openDatabaseAsync(databaseName);
+}

@@ -1,0 +1,11 @@
+export async function photoForm(
+  bytes: Uint8Array,
+): Promise<{ form: FormData; release(): void }> {
+  const form = new FormData();
+  form.append(
+    'file',
+    new Blob([new Uint8Array(bytes)], { type: 'image/jpeg' }),
+    'photo.jpg',
+  );
+  return { form, release() {} };
+}

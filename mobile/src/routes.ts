@@ -1,0 +1,33 @@
+import { useNavigation as useAnyNavigation } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+/** Every screen's name, with its parameters. */
+export type Routes = {
+  // Account
+
+  // Home, catalogue and ordering
+
+  // Lines and scanning
+
+  // Receiving
+
+  // Sync and write-offs
+
+  // Transfers and returns
+
+  // Driving
+
+  // DC
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<
+  Routes,
+  Name
+>;
+
+export function useNavigation(): NativeStackNavigationProp<Routes> {
+  return useAnyNavigation<NativeStackNavigationProp<Routes>>();
+}

@@ -1,0 +1,5 @@
+export * from './context';
+export * from './derived';
+export * from './metrics';
+export * from './palette';
+export * from './symbols';
