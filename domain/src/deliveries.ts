@@ -126,3 +126,10 @@ export const deliveriesQuery = pageQuery.extend({
   date: date.optional(),
   status: deliveryStatus.optional(),
 });
+
+export const labelsQuery = z.object({
+  paper: z.enum(['a4', '100x150']).default('a4'),
+  /** For a warehouse that prints the two on different printers. */
+  only: z.enum(['note', 'labels']).optional(),
+});
+export type LabelsQuery = z.infer<typeof labelsQuery>;

@@ -6,6 +6,7 @@ import {
   deliveryMove,
   deliveryPlan,
   deliverySummary,
+  labelsQuery,
   scannedCode,
 } from '../deliveries';
 import { id, pageOf } from '../fields';
@@ -73,7 +74,7 @@ export const deliveryEndpoints = {
     path: '/deliveries/:id/labels',
     summary: 'The delivery note and pallet labels',
     params: byId,
-    query: z.object({ paper: z.enum(['a4', '100x150']).default('a4') }),
+    query: labelsQuery,
     produces: 'application/pdf',
   },
   drivers: {
