@@ -18,7 +18,7 @@ const eventColumns = 'id, doc_type, doc_id, status, at, by, by_name, note';
 
 export function recordEvents(
   db: Db,
-  docType: 'order' | 'delivery' | 'return' | 'transfer',
+  docType: 'order' | 'delivery' | 'receipt' | 'return' | 'transfer',
   changes: readonly StatusChange[],
   actor: Actor,
   at: Date,

@@ -3,9 +3,9 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 
 import type { Delivery, LabelsQuery } from '@outlet-link/domain';
 
-import { drawDeliveryNote, type NoteLayout } from './delivery-note';
+import { drawDeliveryNote, type NoteLayout } from './deliveryNote';
 import { createPdf, mm, type Pdf } from './drawing';
-import { drawPalletLabel, labelSize } from './pallet-label';
+import { drawPalletLabel, labelSize } from './palletLabel';
 
 interface Paper extends NoteLayout {
   /** Labels across the sheet, and as many down it. */

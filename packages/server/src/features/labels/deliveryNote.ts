@@ -87,7 +87,11 @@ function drawHeading(pdf: Pdf, delivery: Delivery, layout: NoteLayout): number {
     1.7,
     plain,
   );
-  add(`${delivery.date} ${delivery.slot} · Stop ${delivery.stopSeq}`, 1.7, plain);
+  add(
+    `${delivery.date} ${delivery.slot} · Stop ${delivery.stopSeq}`,
+    1.7,
+    plain,
+  );
   add(`Driver: ${delivery.driverName ?? 'not assigned'}`, 1.7, plain);
   add(
     `Pallets: ${palletCount} · Lines: ${formatCount(lines.length)} · Pieces: ${formatCount(totalPieces(lines))}`,
