@@ -65,6 +65,8 @@ export const orders = pgTable(
       .references(() => profiles.id),
     createdAt: instant().notNull(),
     submittedAt: instant(),
+    /** The draft's version at submit, by which a repeated submit is known. */
+    reviewedVersion: integer(),
     updatedAt: instant().notNull(),
   },
   t => [
@@ -79,6 +81,9 @@ export const orders = pgTable(
       .where(sql`submitted_at is not null`),
     index('orders_by_submit')
       .on(t.submittedAt, t.number)
+      .where(sql`submitted_at is not null`),
+    index('orders_by_delivery_date')
+      .on(t.dcId, t.deliveryDate)
       .where(sql`submitted_at is not null`),
     index('open_orders_by_dc')
       .on(t.dcId, t.status)
@@ -102,7 +107,7 @@ export const orderLines = pgTable(
     productId: uuid()
       .notNull()
       .references(() => products.id),
-    position: integer().notNull(),
+    position: bigint({ mode: 'number' }).notNull(),
     unit: text({ enum: units }).notNull(),
     qty: integer().notNull(),
     pieces: bigint({ mode: 'number' }).notNull(),

@@ -1,0 +1,166 @@
+import {
+  channelOf,
+  faultOf,
+  type Order,
+  type OrderChannel,
+  type OrderLine,
+  type OrderSummary,
+} from '@outlet-link/domain';
+
+import { type Db, only } from '../../db/database';
+import { type Caller, isInScope } from '../../http/callers';
+import { notFound } from '../../http/refusal';
+import {
+  catalogueStamp,
+  lookUpProducts,
+  type ProductFacts,
+} from '../catalogue/lookup';
+import { eventsOf } from '../events/events';
+import { type DraftSupply, draftSupplyOf } from '../schedule/supply';
+
+/** An OrderSummary from `orders o`. */
+export const summaryColumns = `o.id, o.number, o.version, o.type, o.dc_line, o.status, o.location_id,
+  (select json_build_object('id', id, 'code', code, 'name', name)
+   from locations where id = o.location_id) as location,
+  o.dc_id, (select name from locations where id = o.dc_id) as dc_name,
+  o.delivery_date, o.delivery_slot, o.cutoff_at, o.line_count, o.total_pieces,
+  o.created_by, o.created_at, o.submitted_at, o.updated_at`;
+
+export const headerColumns = `${summaryColumns}, o.reviewed_version, ${catalogueStamp} as stamp`;
+
+/** An order's own row, with the catalogue's stamp at the time of reading. */
+export type OrderHeader = OrderSummary & {
+  reviewedVersion: number | null;
+  stamp: string;
+};
+
+export type StoredLine = Omit<OrderLine, 'sku' | 'name' | 'fault'>;
+
+const selectHeader = (db: Db, id: string, lock: boolean) =>
+  db.query<OrderHeader>(
+    `select ${headerColumns} from orders o where id = $1 ${lock ? 'for no key update' : ''}`,
+    [id],
+  );
+
+/** Until it is submitted, an order is the outlet's alone. */
+export async function findOrder(
+  db: Db,
+  caller: Caller,
+  id: string,
+  { lock = false } = {},
+): Promise<OrderHeader> {
+  const [header] = await selectHeader(db, id, lock);
+  if (
+    header &&
+    isInScope(caller, header) &&
+    (header.submittedAt !== null || caller.kind === 'outlet')
+  ) {
+    return header;
+  }
+  throw notFound('order');
+}
+
+export const storedLinesOf = (db: Db, orderId: string): Promise<StoredLine[]> =>
+  db.query<StoredLine>(
+    `select product_id, unit, qty, pieces, pieces_per_pack, packs_per_carton, already_in,
+            p.id as set_by, coalesce(p.name, '') as set_by_name
+     from order_lines l left join profiles p on p.id = l.set_by
+     where order_id = $1 order by position`,
+    [orderId],
+  );
+
+/** Adds each product's name and, given the lines that a draft takes, its fault. */
+export function describeLines(
+  lines: Iterable<StoredLine>,
+  products: ReadonlyMap<string, ProductFacts>,
+  takes?: OrderChannel[],
+): OrderLine[] {
+  return Array.from(lines, line => {
+    const product = products.get(line.productId) as ProductFacts;
+    return {
+      productId: line.productId,
+      sku: product.sku,
+      name: product.name,
+      unit: line.unit,
+      qty: line.qty,
+      pieces: line.pieces,
+      piecesPerPack: line.piecesPerPack,
+      packsPerCarton: line.packsPerCarton,
+      setBy: line.setBy,
+      setByName: line.setByName,
+      alreadyIn: line.alreadyIn,
+      fault: takes ? faultOf(line, product, takes) : null,
+    };
+  });
+}
+
+export const summaryOf = ({
+  reviewedVersion,
+  stamp,
+  ...summary
+}: OrderHeader): OrderSummary => summary;
+
+/** A draft shows the DC that would supply it if it were submitted now. */
+export const withSupplier = (
+  draft: OrderSummary,
+  { supply }: DraftSupply,
+): OrderSummary => ({
+  ...draft,
+  dcId: supply?.dcId ?? null,
+  dcName: supply?.dcName ?? null,
+});
+
+async function linesOf(db: Db, header: OrderHeader, takes?: OrderChannel[]) {
+  const lines = await storedLinesOf(db, header.id);
+  const ids = lines.map(line => line.productId);
+  return describeLines(
+    lines,
+    await lookUpProducts(db, header.stamp, ids),
+    takes,
+  );
+}
+
+export async function readDraft(
+  db: Db,
+  header: OrderHeader,
+): Promise<{ draft: Order } & DraftSupply> {
+  const supplied = await draftSupplyOf(
+    db,
+    header.locationId,
+    channelOf(header),
+  );
+  const draft = {
+    ...withSupplier(summaryOf(header), supplied),
+    lines: await linesOf(db, header, supplied.takes),
+    events: [],
+    deliveries: [],
+  };
+  return { draft, ...supplied };
+}
+
+/**
+ * The header is read first, so the rest is never older than its version says,
+ * and a phone that saw a later change too early still gets a newer version.
+ */
+export async function readOrder(
+  db: Db,
+  caller: Caller,
+  id: string,
+): Promise<Order> {
+  return detailOf(db, await findOrder(db, caller, id));
+}
+
+/** For a replay. Its author may since have moved to another outlet, and is still owed the answer. */
+export async function rereadOrder(db: Db, id: string): Promise<Order> {
+  return detailOf(db, only(await selectHeader(db, id, false)));
+}
+
+export async function detailOf(db: Db, header: OrderHeader): Promise<Order> {
+  if (header.status === 'draft') return (await readDraft(db, header)).draft;
+  return {
+    ...summaryOf(header),
+    lines: await linesOf(db, header),
+    events: await eventsOf(db, 'order', header.id),
+    deliveries: [],
+  };
+}

@@ -1,0 +1,94 @@
+import { api, type Order } from '@outlet-link/domain';
+
+import type { Db } from '../../db/database';
+import { type Feature, route } from '../../http/route';
+import { acceptDueOrders, changeStatus, discardDraft } from './decisions';
+import { draftsOf, editDraft } from './drafts';
+import { listOrders, usualItemsOf } from './lists';
+import { readOrder, rereadOrder } from './read';
+import { submitOrder } from './submit';
+
+const outlet = ['outlet'] as const;
+const supplySide = ['dc_manager', 'back_office', 'warehouse'] as const;
+const bothSides = [...outlet, ...supplySide] as const;
+
+/** Orders are large and edited often, so a replay reads the order again, as it now stands. */
+const byRereading = {
+  keep: (order: Order) => order.id,
+  restore: (id: string, { db }: { db: Db }) => rereadOrder(db, id),
+};
+
+export const orders: Feature = {
+  routes: [
+    route(api.drafts, {
+      access: outlet,
+      handle: async ({ db, caller }) => ({
+        items: await draftsOf(db, caller.locationId),
+        next: null,
+      }),
+    }),
+    route(api.editDraft, {
+      access: outlet,
+      handle: ({ db, caller, params, body, now }) =>
+        editDraft(db, caller, params.channel, body, now),
+      replay: {
+        keep: ({ id, notices }) => ({ id, notices }),
+        restore: async ({ id, notices }, context) => ({
+          ...(await byRereading.restore(id, context)),
+          notices,
+        }),
+      },
+    }),
+    route(api.submitOrder, {
+      access: outlet,
+      handle: ({ db, caller, params, body, now }) =>
+        submitOrder(db, caller, params.id, body, now),
+      replay: byRereading,
+    }),
+    route(api.discardDraft, {
+      access: outlet,
+      async handle({ db, caller, params, body, now }) {
+        await discardDraft(db, caller, { ...params, ...body }, now);
+        return readOrder(db, caller, params.id);
+      },
+      replay: byRereading,
+    }),
+    route(api.cancelOrder, {
+      access: outlet,
+      async handle({ db, caller, params, now }) {
+        await changeStatus(db, caller, params.id, 'cancelled', now);
+        return readOrder(db, caller, params.id);
+      },
+      replay: byRereading,
+    }),
+    route(api.moveOrder, {
+      access: supplySide,
+      async handle({ db, caller, params, body, now }) {
+        await changeStatus(db, caller, params.id, body.status, now);
+        return readOrder(db, caller, params.id);
+      },
+      replay: byRereading,
+    }),
+    route(api.acceptDueOrders, {
+      access: supplySide,
+      handle: async ({ db, caller, now }) => ({
+        accepted: await acceptDueOrders(db, caller, now),
+      }),
+    }),
+    route(api.orders, {
+      access: bothSides,
+      handle: ({ db, caller, query }) => listOrders(db, caller, query),
+    }),
+    route(api.order, {
+      access: bothSides,
+      handle: ({ db, caller, params }) => readOrder(db, caller, params.id),
+    }),
+    route(api.usualItems, {
+      access: outlet,
+      handle: async ({ db, caller, now }) => ({
+        items: await usualItemsOf(db, caller.locationId, now),
+        next: null,
+      }),
+    }),
+  ],
+};
