@@ -196,7 +196,7 @@ CREATE TABLE "uploads" (
 CREATE TABLE "order_lines" (
 	"order_id" uuid NOT NULL,
 	"product_id" uuid NOT NULL,
-	"position" integer NOT NULL,
+	"position" bigint NOT NULL,
 	"unit" text NOT NULL,
 	"qty" integer NOT NULL,
 	"pieces" bigint NOT NULL,
@@ -225,6 +225,7 @@ CREATE TABLE "orders" (
 	"created_by" uuid NOT NULL,
 	"created_at" timestamp(3) with time zone NOT NULL,
 	"submitted_at" timestamp(3) with time zone,
+	"reviewed_version" integer,
 	"updated_at" timestamp(3) with time zone NOT NULL,
 	CONSTRAINT "orders_number_unique" UNIQUE("number"),
 	CONSTRAINT "order_channel_is_known" CHECK ("orders"."channel" in ('grocery', 'non_food', 'eggs', 'frozen', 'fruit_veg', 'van_sales')),
@@ -457,6 +458,7 @@ CREATE UNIQUE INDEX "one_draft_per_channel" ON "orders" USING btree ("location_i
 CREATE INDEX "orders_by_outlet" ON "orders" USING btree ("location_id","submitted_at","number") WHERE submitted_at is not null;--> statement-breakpoint
 CREATE INDEX "orders_by_dc" ON "orders" USING btree ("dc_id","submitted_at","number") WHERE submitted_at is not null;--> statement-breakpoint
 CREATE INDEX "orders_by_submit" ON "orders" USING btree ("submitted_at","number") WHERE submitted_at is not null;--> statement-breakpoint
+CREATE INDEX "orders_by_delivery_date" ON "orders" USING btree ("dc_id","delivery_date") WHERE submitted_at is not null;--> statement-breakpoint
 CREATE INDEX "open_orders_by_dc" ON "orders" USING btree ("dc_id","status") WHERE status in ('submitted', 'accepted', 'picking', 'dispatched');--> statement-breakpoint
 CREATE INDEX "receipts_by_outlet" ON "receipts" USING btree ("location_id","created_at","number");--> statement-breakpoint
 CREATE INDEX "receipts_by_dc" ON "receipts" USING btree ("dc_id","created_at","number");--> statement-breakpoint

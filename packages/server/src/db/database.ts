@@ -7,7 +7,11 @@ export interface Db {
    * camelCase, instants as ISO text, dates as YYYY-MM-DD and counts as numbers.
    * Leave it unprepared if the best plan depends on the values, as with optional filters.
    */
-  query<Row>(text: string, values?: unknown[], options?: { prepare: boolean }): Promise<Row[]>;
+  query<Row>(
+    text: string,
+    values?: unknown[],
+    options?: { prepare: boolean },
+  ): Promise<Row[]>;
   /** Drizzle's query builder on the same connection. */
   readonly orm: PgRemoteDatabase;
   /** Commits unless `work` throws. Inside a transaction, joins it. */
@@ -40,7 +44,11 @@ const camelCase = (name: string) =>
 export function createDb(run: Run, begin?: Db['transaction']): Db {
   let orm: PgRemoteDatabase | undefined;
   const db: Db = {
-    async query<Row>(text: string, values: unknown[] = [], { prepare } = { prepare: true }) {
+    async query<Row>(
+      text: string,
+      values: unknown[] = [],
+      { prepare } = { prepare: true },
+    ) {
       const { fields, rows } = await run(text, values, prepare);
       const names = fields.map(field => camelCase(field.name));
       return rows.map(cells => {

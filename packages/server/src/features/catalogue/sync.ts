@@ -52,7 +52,8 @@ export async function productChanges(
       'select version, stamp from catalogue_versions order by version desc limit 1',
     ),
   );
-  const changed = 'from products where (version, id) > ($1, $2) and version <= $3';
+  const changed =
+    'from products where (version, id) > ($1, $2) and version <= $3';
   const range = [...(start ?? [-1, lastId]), head.version];
   const rows = await db.query<Product & { version: number }>(
     `select id, sku, name, category_id, dc_line, description, shelf_life, barcode,

@@ -195,6 +195,7 @@ export async function draftsOf(db: Db, locationId: string): Promise<Order[]> {
     [locationId],
   );
   const drafts = [];
-  for (const header of headers) drafts.push((await readDraft(db, header)).draft);
+  for (const header of headers)
+    drafts.push((await readDraft(db, header)).draft);
   return drafts;
 }
