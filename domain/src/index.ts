@@ -7,6 +7,7 @@ export * from './dashboard';
 export * from './deliveries';
 export * from './drafts';
 export * from './fields';
+export * from './imports';
 export * from './limits';
 export * from './lines';
 export * from './orders';

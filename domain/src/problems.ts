@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { id, instant } from './fields';
+import { importReport } from './imports';
 import { lineFault } from './orders';
 import { deliveryWindow } from './schedule';
 
@@ -30,6 +31,7 @@ export const problemStatuses = {
   common_password: 422,
   empty_draft: 422,
   idempotency_key_reused: 422,
+  import_refused: 422,
   invalid_lines: 422,
   invalid_request: 422,
   line_not_supplied: 422,
@@ -58,6 +60,8 @@ const problemExtras = z
     receiptId: id,
     receivedAt: instant,
     receivedByName: z.string(),
+    /** `import_refused` */
+    report: importReport,
   })
   .partial();
 export type ProblemExtras = z.infer<typeof problemExtras>;

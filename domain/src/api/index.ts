@@ -1,8 +1,10 @@
 import { accountEndpoints } from './accounts';
+import { backOfficeEndpoints } from './backOffice';
 import { deliveryEndpoints } from './deliveries';
 import { orderingEndpoints } from './ordering';
 import { stockEndpoints } from './stock';
 
+export type { ImportLine } from './backOffice';
 export * from './endpoint';
 
 /** Every route. The server, the phone and the command are all built on this table. */
@@ -11,4 +13,5 @@ export const api = {
   ...orderingEndpoints,
   ...deliveryEndpoints,
   ...stockEndpoints,
+  ...backOfficeEndpoints,
 };

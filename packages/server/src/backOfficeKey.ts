@@ -7,10 +7,8 @@ import {
   rmSync,
   writeFileSync,
 } from 'node:fs';
-import { join } from 'node:path';
 
-export const backOfficeKeyFile = (dataDir: string): string =>
-  join(dataDir, 'back-office.key');
+import { backOfficeKeyFile } from './settings';
 
 /** The key kept in the data folder, made on first use. */
 export function storedBackOfficeKey(dataDir: string): string {

@@ -59,8 +59,8 @@ const environment = z
     { path: ['WAREHOUSE_KEY'], error: 'must differ from BACK_OFFICE_KEY' },
   );
 
-export const defaultDataDir = (demo: boolean): string =>
-  demo ? 'demo-data' : 'data';
+export const backOfficeKeyFile = (dataDir: string): string =>
+  join(dataDir, 'back-office.key');
 
 /** An empty variable counts as unset. Errors never repeat a value, which may be secret. */
 export function readSettings(
@@ -77,7 +77,7 @@ export function readSettings(
         .join('; '),
     );
   }
-  const dataDir = resolve(data.DATA_DIR ?? defaultDataDir(demo));
+  const dataDir = resolve(data.DATA_DIR ?? (demo ? 'demo-data' : 'data'));
   return {
     demo,
     host: data.HOST,

@@ -38,7 +38,7 @@ export const valueParsers: Record<number, (text: string) => unknown> = {
   1184: instant => new Date(instant).toISOString(),
 };
 
-const camelCase = (name: string) =>
+export const camelCase = (name: string): string =>
   name.replace(/_(.)/g, (_, letter: string) => letter.toUpperCase());
 
 export function createDb(run: Run, begin?: Db['transaction']): Db {

@@ -1,5 +1,7 @@
 import type { Feature } from '../http/route';
 import { catalogue } from './catalogue/routes';
+import { exportFeature } from './exports/routes';
+import { imports } from './imports/routes';
 import { operations } from './operations/routes';
 import { orders } from './orders/routes';
 import { schedule } from './schedule/routes';
@@ -11,4 +13,6 @@ export const features: Feature[] = [
   catalogue,
   schedule,
   orders,
+  imports,
+  exportFeature,
 ];

@@ -61,16 +61,10 @@ function refusalFor(error: FastifyError, request: FastifyRequest): Refusal {
   );
 }
 
-/** The one place where an error becomes a reply. */
-export function sendProblem(
-  error: FastifyError | Refusal,
-  request: FastifyRequest,
-  reply: FastifyReply,
-): void {
-  const { code, message, extras } = refusalFor(error as FastifyError, request);
-  const { retryAfterSeconds, ...members } = extras;
+function problemOf({ code, message, extras }: Refusal): Problem {
+  const { retryAfterSeconds: _, ...members } = extras;
   const status = problemStatuses[code];
-  const problem: Problem = {
+  return {
     type: 'about:blank',
     title: STATUS_CODES[status] ?? '',
     status,
@@ -78,6 +72,24 @@ export function sendProblem(
     detail: message,
     ...members,
   };
+}
+
+/** For a reply that is already under way. */
+export const problemFor = (
+  error: FastifyError,
+  request: FastifyRequest,
+): Problem => problemOf(refusalFor(error, request));
+
+/** The one place where an error becomes a reply. */
+export function sendProblem(
+  error: FastifyError | Refusal,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const refusal = refusalFor(error as FastifyError, request);
+  const problem = problemOf(refusal);
+  const { status } = problem;
+  const { retryAfterSeconds } = refusal.extras;
   if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
   if (status === 401) reply.header('www-authenticate', 'Bearer');
   reply

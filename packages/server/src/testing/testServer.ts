@@ -6,6 +6,8 @@ import type { Role, Tokens } from '@outlet-link/domain';
 
 import { buildApp } from '../app';
 import { type Db, only } from '../db/database';
+import { demoPassword } from '../features/demo/chain';
+import { seedDemo } from '../features/demo/seed';
 import { startSignIn } from '../features/sign-in/tokens';
 import type { Services } from '../services';
 import { readSettings } from '../settings';
@@ -14,10 +16,11 @@ import { createClient, type TestClient } from './client';
 import { createTestClock, type TestClock } from './clock';
 import { openTestDatabase } from './databases';
 import { type Faults, injectFaults } from './faults';
-import { seedFixtureChain, testPassword } from './fixtureChain';
+import { seedFixtureChain } from './fixtureChain';
 
 const chains = {
   fixtures: seedFixtureChain,
+  demo: seedDemo,
   empty: async () => {},
 };
 
@@ -147,7 +150,7 @@ export async function startTestServer({
   return {
     ...{ url, services, clock, faults, logs, backOfficeKey, warehouseKey },
     ...helpers,
-    password: testPassword,
+    password: demoPassword,
     sql: db.query,
     as: email => createClient(url, () => freshToken(email)),
     withToken,

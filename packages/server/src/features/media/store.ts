@@ -96,6 +96,20 @@ export async function savePhoto(
   return photoPathOf(name);
 }
 
+export async function hasProductPhoto(
+  photoDir: string,
+  path: string,
+): Promise<boolean> {
+  const name = path.slice(pathPrefix.length);
+  const place =
+    path === photoPathOf(name) &&
+    isProductPhoto(name) &&
+    locate(photoDir, name, 'full');
+  return Boolean(
+    place && (await access(place.file).then(() => true, unlessAbsent)),
+  );
+}
+
 export async function readPhoto(
   photoDir: string,
   name: string,
