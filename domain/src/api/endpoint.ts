@@ -28,9 +28,11 @@ export type RequestOf<E extends Endpoint> = Part<E, 'params'> &
   Part<E, 'body'> &
   Partial<Part<E, 'query'>>;
 
-export type ReplyOf<E extends Endpoint> = E extends { reply: z.ZodType }
-  ? z.output<E['reply']>
-  : void;
+export type ReplyOf<E extends Endpoint> = E extends { produces: string }
+  ? Uint8Array
+  : E extends { reply: z.ZodType }
+    ? z.output<E['reply']>
+    : void;
 
 export const byId = z.object({ id });
 

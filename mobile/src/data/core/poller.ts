@@ -1,0 +1,103 @@
+import { Superseded, technicalCause } from '@/api/errors';
+import { oneAtATime } from '@/outbox/oneAtATime';
+
+import type { Account } from './account';
+import { syncCatalogue } from './catalogueSync';
+import { pruneStoredLists } from './prune';
+import type { Source } from './source';
+
+const pollEveryMs = 30_000;
+/** A phone that has a network but no answer finds out sooner that the server is back. */
+const pollOfflineEveryMs = 8_000;
+const settleMs = 3_000;
+const pruneEveryMs = 24 * 3_600_000;
+
+/** Keeps an account's stored data fresh while the app is in front. */
+export class Poller {
+  private readonly onScreen = new Set<Source<unknown>>();
+  private timer?: ReturnType<typeof setTimeout>;
+  private running = false;
+  private prunedAt = 0;
+
+  constructor(
+    private readonly account: Account,
+    /** Kept fresh whatever is on screen, so that it can be read offline. */
+    private readonly standing: readonly Source<unknown>[],
+    /** Goes first. If it fails, nothing else would get through either. */
+    private readonly probe: () => Promise<void>,
+  ) {}
+
+  /** Brings everything up to date. Never rejects. */
+  readonly poll = oneAtATime(() => this.round());
+
+  /** Adds what is on screen to each poll, until the returned function is called. */
+  watch(source: Source<unknown>): () => void {
+    const entry = { ...source };
+    this.onScreen.add(entry);
+    return () => this.onScreen.delete(entry);
+  }
+
+  /** Polls once a run of writes has come to rest. */
+  soon(): void {
+    clearTimeout(this.timer);
+    if (this.running) this.timer = setTimeout(this.poll, settleMs);
+  }
+
+  start(): void {
+    this.running = true;
+    void this.poll();
+  }
+
+  stop(): void {
+    this.running = false;
+    clearTimeout(this.timer);
+  }
+
+  private async round(): Promise<void> {
+    clearTimeout(this.timer);
+    this.timer = undefined;
+    if (!this.running) return;
+    const reached = await this.attempt(this.probe);
+    if (reached && this.running) await this.refreshAll();
+    if (!this.running) return;
+    // A call of `soon` during this round stands.
+    this.timer ??= setTimeout(
+      this.poll,
+      reached ? pollEveryMs : pollOfflineEveryMs,
+    );
+  }
+
+  private async refreshAll(): Promise<void> {
+    const { account } = this;
+    account.outbox.sender.wake();
+    // Not awaited: lists must go on updating during a long first load.
+    void this.attempt(() => syncCatalogue(account));
+    const sources = new Map(
+      [...this.onScreen, ...this.standing].map(source => [
+        source.origin,
+        source,
+      ]),
+    );
+    const outcomes = await Promise.all(
+      [...sources.values()].map(source =>
+        this.attempt(async () => source.refresh?.(account)),
+      ),
+    );
+    const due = Math.abs(account.now() - this.prunedAt) > pruneEveryMs;
+    if (due && outcomes.every(Boolean)) {
+      this.prunedAt = account.now();
+      await this.attempt(() => pruneStoredLists(account));
+    }
+  }
+
+  private async attempt(work: () => Promise<void>): Promise<boolean> {
+    try {
+      await work();
+      return true;
+    } catch (error) {
+      if (error instanceof Superseded) return false;
+      this.account.log(`Could not update: ${technicalCause(error)}`);
+      return false;
+    }
+  }
+}

@@ -1,0 +1,12 @@
+export {
+  AccountProvider,
+  PhoneProvider,
+  useAccount,
+  useOffline,
+  usePhone,
+  useProfile,
+} from './PhoneProvider';
+export { type DataQuery, useData } from './useData';
+export { useNow } from './useNow';
+export { usePhoto } from './usePhoto';
+export { useTime } from './useTime';

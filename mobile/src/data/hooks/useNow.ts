@@ -1,0 +1,22 @@
+import { useEffect, useReducer } from 'react';
+
+import { useAppState } from '@/state/store';
+
+import { usePhone } from './PhoneProvider';
+
+/**
+ * The server's time. The component renders again at each multiple of `stepMs`,
+ * so a cut-off on a whole minute shows as it passes, and when a reply has
+ * moved the clock into another step.
+ */
+export function useNow(stepMs = 60_000): number {
+  const { clock } = usePhone();
+  const [, render] = useReducer((count: number) => count + 1, 0);
+  useAppState(() => Math.floor(clock.now() / stepMs));
+  const now = clock.now();
+  useEffect(() => {
+    const timer = setTimeout(render, stepMs - (now % stepMs));
+    return () => clearTimeout(timer);
+  }, [now, stepMs]);
+  return now;
+}

@@ -1,0 +1,18 @@
+import type { Profile, Role } from '@outlet-link/domain';
+
+import { categories } from './catalogue';
+import type { Source } from './core/source';
+import { drafts } from './drafts';
+import { openOrders, orderList, usualItems } from './orders';
+import { schedule } from './schedule';
+
+const byRole: Record<Role, readonly Source<unknown>[]> = {
+  outlet: [categories, drafts, usualItems, openOrders, orderList({})],
+  driver: [],
+  dc_manager: [],
+};
+
+/** What each poll keeps fresh whatever is on screen, so that it can be read offline. */
+export function standingSources({ role }: Profile): Source<unknown>[] {
+  return [schedule, ...byRole[role]];
+}

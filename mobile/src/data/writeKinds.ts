@@ -1,0 +1,6 @@
+import type { WriteKind } from '@/outbox/writeKind';
+
+import { draftEdits } from './draftEdits';
+
+/** Every kind of write that the outbox can hold. One that was ever released stays, so that its items drain. */
+export const writeKinds: readonly WriteKind[] = [draftEdits];

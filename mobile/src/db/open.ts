@@ -1,0 +1,30 @@
+import { i18n } from '@/i18n';
+
+import { Database, type SqlDriver } from './database';
+import { migrations } from './migrations';
+
+export async function openDatabase(
+  driver: SqlDriver,
+  scripts: readonly string[] = migrations,
+): Promise<Database> {
+  // FULL, because "saved" must survive a flat battery. The cache holds the search index.
+  await driver.execAsync(`
+    PRAGMA journal_mode = WAL;
+    PRAGMA synchronous = FULL;
+    PRAGMA foreign_keys = ON;
+    PRAGMA cache_size = -24000;
+  `);
+  const db = new Database(driver);
+  const stored = await db.read(sql =>
+    sql.one<{ user_version: number }>('PRAGMA user_version'),
+  );
+  const format = stored?.user_version ?? 0;
+  if (format > scripts.length) throw new Error(i18n.t('errors.newerData'));
+  if (format < scripts.length) {
+    await db.write(async tx => {
+      for (const script of scripts.slice(format)) await tx.script(script);
+      await tx.script(`PRAGMA user_version = ${scripts.length}`);
+    });
+  }
+  return db;
+}

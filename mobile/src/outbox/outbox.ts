@@ -1,0 +1,83 @@
+import { NoAnswer, Refusal } from '@/api/errors';
+import type { Transaction } from '@/db/database';
+
+import { Sender, type SenderParts } from './sender';
+import type { OutboxStore } from './store';
+import type { OutboxItem, WriteKind } from './writeKind';
+
+export type Enqueue = <Payload>(
+  kind: WriteKind<Payload>,
+  payload: Payload,
+  photo?: Uint8Array | null,
+) => Promise<void>;
+
+/** One account's queue, as the rest of the app uses it. */
+export class Outbox {
+  readonly store: OutboxStore;
+  readonly sender: Sender;
+
+  constructor(private readonly parts: SenderParts & { now(): number }) {
+    this.store = parts.store;
+    this.sender = new Sender(parts);
+  }
+
+  /** Runs `work` in one transaction. Once this resolves, what it queued is on disk and may be shown as saved. */
+  async save(
+    work: (enqueue: Enqueue, tx: Transaction) => Promise<void>,
+  ): Promise<void> {
+    const waits: number[] = [];
+    await this.parts.db.write(tx =>
+      work((kind, payload, photo = null) => {
+        waits.push(kind.gatherMs ?? 0);
+        const savedAt = this.parts.now();
+        return this.store.add(tx, kind, payload, { photo, savedAt });
+      }, tx),
+    );
+    if (waits.length > 0) this.sender.wake(Math.min(...waits));
+  }
+
+  /** Sends now, and rejects with the cause if anything of this document is left. */
+  async flush(documentKey: string): Promise<void> {
+    const unsent = async () =>
+      (
+        await this.parts.db.read(sql => this.store.ofDocument(sql, documentKey))
+      ).at(0);
+    if (!(await unsent())) return;
+    await this.sender.drain();
+    const left = await unsent();
+    if (!left) return;
+    if (left.problem) throw new Refusal(left.problem);
+    throw this.sender.lastError ?? new NoAnswer('busy', 'Still waiting');
+  }
+
+  async retry(item: OutboxItem): Promise<void> {
+    await this.parts.db.write(tx => this.store.setProblem(tx, item, null));
+    await this.sender.drain();
+  }
+
+  /** Sends a refused item again from its first step, with another photo or none. */
+  async resend<Payload>(
+    item: OutboxItem<Payload>,
+    payload: Payload,
+    photo: Uint8Array | null,
+  ): Promise<void> {
+    await this.parts.db.write(async tx => {
+      const current = await this.store.find(tx, item.seq);
+      if (current?.problem) await this.store.restart(tx, item, payload, photo);
+    });
+    this.sender.wake();
+  }
+
+  /** Resolves to whether the server may have the item all the same. */
+  async delete(item: OutboxItem): Promise<boolean> {
+    const mayHaveArrived = await this.parts.db.write(async tx => {
+      const current = await this.store.find(tx, item.seq);
+      if (current) await this.store.remove(tx, current);
+      return current?.mayHaveArrived ?? true;
+    });
+    this.parts.log(`Deleted ${item.kind} #${item.seq}`);
+    this.sender.wake();
+    if (mayHaveArrived) this.parts.onProgress();
+    return mayHaveArrived;
+  }
+}

@@ -1,0 +1,189 @@
+import type { Endpoint, RequestOf } from '@outlet-link/domain';
+
+import type { Client } from '@/api/client';
+import { Superseded, technicalCause } from '@/api/errors';
+import type { Database } from '@/db/database';
+import type { Log } from '@/db/log';
+
+import { oneAtATime } from './oneAtATime';
+import { backOffMs, serverErrorsBeforePassing, verdictOn } from './retryPolicy';
+import type { OutboxStore, QueuedItem } from './store';
+
+const uploadPatience = 8;
+
+export type PhotoForm = (
+  bytes: Uint8Array,
+) => Promise<{ form: FormData; release(): void }>;
+
+export interface SenderParts {
+  db: Database;
+  store: OutboxStore;
+  client: Client;
+  photoForm: PhotoForm;
+  log: Log;
+  onSending(sending: boolean): void;
+  /** The server took or refused something, so stored lists may be behind. */
+  onProgress(): void;
+}
+
+/** What one item means for those behind it. */
+type Outcome = 'sent' | 'holds_document' | 'holds_queue';
+
+/** Sends one account's items, one at a time, in the order in which they were saved. */
+export class Sender {
+  /** Why the last pass left something unsent that was not refused. */
+  lastError: unknown;
+  private failedPasses = 0;
+  private stopped = false;
+  private wakeTimer?: ReturnType<typeof setTimeout>;
+  private retryTimer?: ReturnType<typeof setTimeout>;
+  /** Runs while the server has asked us to stay away. */
+  private retryAfterTimer?: ReturnType<typeof setTimeout>;
+
+  constructor(private readonly parts: SenderParts) {}
+
+  /** Tries every item that may go now. Never rejects. */
+  readonly drain = oneAtATime(() => this.pass());
+
+  wake(inMs = 0): void {
+    if (inMs === 0) void this.drain();
+    else this.wakeTimer ??= setTimeout(this.drain, inMs);
+  }
+
+  stop(): void {
+    this.stopped = true;
+    this.clearWakeUps();
+    clearTimeout(this.retryAfterTimer);
+  }
+
+  private clearWakeUps(): void {
+    clearTimeout(this.wakeTimer);
+    clearTimeout(this.retryTimer);
+    this.wakeTimer = undefined;
+  }
+
+  private async pass(): Promise<void> {
+    this.clearWakeUps();
+    if (this.stopped || this.retryAfterTimer) return;
+    this.lastError = undefined;
+    await this.sendInOrder().catch((error: unknown) => {
+      this.lastError = error;
+    });
+    if (this.stopped) return;
+    this.parts.onSending(false);
+    this.failedPasses = this.lastError ? this.failedPasses + 1 : 0;
+    if (this.lastError && verdictOn(this.lastError).action === 'retry') {
+      this.retryTimer = setTimeout(this.drain, backOffMs(this.failedPasses));
+    }
+  }
+
+  private async sendInOrder(): Promise<void> {
+    const { db, store, onSending, onProgress } = this.parts;
+    const held = new Set<string>();
+    let progressed = false;
+    let seq = 0;
+    while (!this.stopped) {
+      const item = await db.read(sql => store.next(sql, seq));
+      if (!item) break;
+      seq = item.seq;
+      const document = `${item.locationId}/${item.documentKey}`;
+      if (item.problem) held.add(document);
+      if (held.has(document)) continue;
+      // A save made during this pass is still gathering more.
+      if (this.wakeTimer && store.kindOf(item).gatherMs && !item.frozen) break;
+      onSending(true);
+      const outcome = await this.sendItem(item);
+      if (outcome === 'holds_queue') break;
+      if (outcome === 'holds_document') held.add(document);
+      progressed ||= !this.lastError;
+    }
+    if (progressed) onProgress();
+  }
+
+  private async sendItem(item: QueuedItem): Promise<Outcome> {
+    const { db, store, log } = this.parts;
+    const label = `${item.kind} #${item.seq}`;
+    try {
+      while (await this.sendStep(item.seq));
+      log(`Sent ${label}`);
+      return 'sent';
+    } catch (error) {
+      const verdict = verdictOn(error);
+      if (verdict.action === 'fail') {
+        await db.write(tx => store.setProblem(tx, item, verdict.problem));
+        log(`Refused ${label}: ${verdict.problem.code}`);
+        return 'holds_document';
+      }
+      this.lastError = error;
+      if (verdict.action === 'pause') return 'holds_queue';
+      log(`Will retry ${label}: ${technicalCause(error)}`);
+      if (verdict.notBeforeMs) this.stayAway(verdict.notBeforeMs);
+      if (!verdict.serverError) return 'holds_queue';
+      await db.write(tx => store.countServerError(tx, item));
+      const passable = item.serverErrors + 1 >= serverErrorsBeforePassing;
+      return passable && !verdict.notBeforeMs
+        ? 'holds_document'
+        : 'holds_queue';
+    }
+  }
+
+  private stayAway(forMs: number): void {
+    this.retryAfterTimer = setTimeout(() => {
+      this.retryAfterTimer = undefined;
+      this.wake();
+    }, forMs);
+  }
+
+  /** Resolves to whether the item has more steps. */
+  private async sendStep(seq: number): Promise<boolean> {
+    const { db, store } = this.parts;
+    // Read again under the lock: a save may have merged into it, or its author deleted it.
+    const claimed = await db.write(async tx => {
+      const item = await store.find(tx, seq);
+      const steps = item ? store.kindOf(item).steps : [];
+      const step = item && steps[item.step];
+      if (!item || !step) return undefined;
+      const photo = step.sendsPhoto ? await store.photoOf(tx, seq) : undefined;
+      if (photo === null) {
+        await store.advance(tx, item, item.payload);
+        return 'skipped';
+      }
+      const request = await store.freeze(tx, item, step.request(item));
+      const isLast = item.step === steps.length - 1;
+      return { item, step, photo, request, isLast };
+    });
+    if (typeof claimed !== 'object') return claimed === 'skipped';
+
+    const { item, step, photo, request, isLast } = claimed;
+    const reply = await this.post(step.endpoint, request, item, photo);
+    if (this.stopped) throw new Superseded();
+    await db.write(async tx => {
+      const payload = await step.record(tx, reply, item);
+      if (isLast) await store.remove(tx, item);
+      else await store.advance(tx, item, payload ?? item.payload);
+    });
+    return !isLast;
+  }
+
+  private async post(
+    endpoint: Endpoint,
+    request: unknown,
+    item: QueuedItem,
+    photo: Uint8Array | undefined,
+  ): Promise<void> {
+    const upload = photo && (await this.parts.photoForm(photo));
+    try {
+      return await this.parts.client.call(
+        endpoint,
+        request as RequestOf<Endpoint>,
+        {
+          idempotencyKey: `${item.operationId}-${item.step}`,
+          form: upload?.form,
+          patience: upload && uploadPatience,
+        },
+      );
+    } finally {
+      upload?.release();
+    }
+  }
+}
