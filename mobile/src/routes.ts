@@ -7,6 +7,8 @@ import type {
 /** Every screen's name, with its parameters. */
 export type Routes = {
   // Account
+  Account: undefined;
+  ChangePassword: undefined;
 
   // Home, catalogue and ordering
 

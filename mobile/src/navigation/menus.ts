@@ -22,4 +22,11 @@ const dcManager: MenuEntry[] = [];
 export const menus = { outlet, driver, dc_manager: dcManager };
 
 /** Under the entries of every role. */
-export const personalMenu: MenuEntry[] = [];
+export const personalMenu: MenuEntry[] = [
+  {
+    route: 'Account',
+    label: 'account.title',
+    icon: 'account-circle-outline',
+    iconTone: 'neutral',
+  },
+];

@@ -1,11 +1,15 @@
 import type { ComponentType } from 'react';
 
+import { AccountScreen } from '@/features/account/screens/AccountScreen';
+import { ChangePasswordScreen } from '@/features/account/screens/ChangePasswordScreen';
 import type { Routes, ScreenProps } from '@/routes';
 
 export const screens: {
   [Name in keyof Routes]: ComponentType<ScreenProps<Name>>;
 } = {
   // Account
+  Account: AccountScreen,
+  ChangePassword: ChangePasswordScreen,
 
   // Home, catalogue and ordering
 

@@ -1,0 +1,32 @@
+import { postingOf, type Profile } from '@outlet-link/domain';
+
+import { AccountProvider } from '@/data/hooks';
+import { useSignOut } from '@/features/account/hooks/useSignOut';
+import { InactiveScreen } from '@/features/account/screens/InactiveScreen';
+import { SignInScreen } from '@/features/account/screens/SignInScreen';
+import { useAppState } from '@/state/store';
+
+import { AppNavigator } from './AppNavigator';
+
+function SignedIn({ profile }: { profile: Profile }) {
+  const signOut = useSignOut();
+  return (
+    <AppNavigator
+      role={profile.role}
+      userName={profile.name}
+      locationName={profile.location.name}
+      onSignOut={signOut}
+    />
+  );
+}
+
+/** Another person, role or workplace starts every screen afresh. */
+export function Root() {
+  const profile = useAppState(state => state.session.profile);
+  if (!profile) return <SignInScreen />;
+  return (
+    <AccountProvider key={`${profile.id} ${postingOf(profile)}`}>
+      {profile.active ? <SignedIn profile={profile} /> : <InactiveScreen />}
+    </AccountProvider>
+  );
+}

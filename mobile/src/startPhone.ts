@@ -1,0 +1,25 @@
+import { Phone } from '@/data/phone';
+import { onConnectionChange } from '@/platform/connection';
+import { onForegroundChange } from '@/platform/foreground';
+import { newId } from '@/platform/ids';
+import { secureStore } from '@/platform/secureStore';
+import { serverUrl } from '@/platform/serverUrl';
+import { openSqlite } from '@/platform/sqlite';
+import { photoForm } from '@/platform/upload';
+
+/** Opens the data layer on this device's hardware, for as long as the app runs. */
+export async function startPhone(): Promise<Phone> {
+  const phone = await Phone.open({
+    sqlite: await openSqlite(),
+    secureStore,
+    serverUrl,
+    fetch: (url, init) => fetch(url, init),
+    photoForm,
+    newId,
+    now: Date.now,
+  });
+  onConnectionChange(connected => phone.connectionChanged(connected));
+  onForegroundChange(inFront => phone.setInFront(inFront));
+  phone.setInFront(true);
+  return phone;
+}

@@ -1,0 +1,12 @@
+import sqlite from 'node-sqlite3-wasm';
+
+/** Real SQLite behind the calls that the app makes of expo-sqlite. */
+export function openSqlite(file = ':memory:') {
+  const db = new sqlite.Database(file);
+  return {
+    execAsync: async script => db.exec(script),
+    runAsync: async (statement, values) => db.run(statement, values),
+    getAllAsync: async (statement, values) => db.all(statement, values),
+    close: () => db.close(),
+  };
+}

@@ -1,0 +1,128 @@
+import { randomUUID } from 'node:crypto';
+
+import { onTestFinished } from 'vitest';
+
+import { syncCatalogue } from '@/data/core/catalogueSync';
+import { readNow } from '@/data/core/source';
+import { Phone } from '@/data/phone';
+
+import { openSqlite } from './sqlite';
+
+const unreachable = () =>
+  Promise.reject(new TypeError('Network request failed'));
+const never = () => new Promise(() => {});
+
+/** The app's real data layer on real SQLite. Only the hardware is stood in for. */
+export class TestPhone {
+  phone: Phone;
+  online = true;
+  clockErrorMs = 0;
+  keystore: string | null = null;
+  /** Each request's method and path, and its reply's status. */
+  requests: string[] = [];
+  sqlite = openSqlite();
+  private life = { over: false };
+
+  constructor(
+    private readonly server,
+    private readonly device = {},
+  ) {}
+
+  get account() {
+    return this.phone.current.account;
+  }
+
+  get state() {
+    return this.phone.store.getState();
+  }
+
+  async start() {
+    const life = (this.life = { over: false });
+    // A killed app does nothing more, whatever it was waiting for.
+    const alive =
+      work =>
+      async (...values) => {
+        if (life.over) return never();
+        const result = await work(...values);
+        return life.over ? never() : result;
+      };
+    this.phone = await Phone.open({
+      serverUrl: this.server.url,
+      fetch: alive(async (url, init) => {
+        if (!this.online) return unreachable();
+        const response = await fetch(url, init);
+        this.requests.push(
+          `${init.method} ${new URL(url).pathname} ${response.status}`,
+        );
+        return response;
+      }),
+      sqlite: {
+        execAsync: alive(script => this.sqlite.execAsync(script)),
+        runAsync: alive((sql, values) => this.sqlite.runAsync(sql, values)),
+        getAllAsync: alive((sql, values) =>
+          this.sqlite.getAllAsync(sql, values),
+        ),
+      },
+      secureStore: {
+        read: alive(() => this.keystore),
+        write: alive(value => void (this.keystore = value)),
+        clear: alive(() => void (this.keystore = null)),
+      },
+      async photoForm(bytes) {
+        const form = new FormData();
+        form.append(
+          'file',
+          new Blob([bytes], { type: 'image/jpeg' }),
+          'photo.jpg',
+        );
+        return { form, release() {} };
+      },
+      newId: randomUUID,
+      now: () => Date.now() + this.clockErrorMs,
+      ...this.device,
+    });
+    this.phone.setInFront(true);
+  }
+
+  async kill() {
+    this.life.over = true;
+    this.phone.current?.end();
+    // What the process had not committed is gone.
+    await this.sqlite.execAsync('ROLLBACK').catch(() => {});
+  }
+
+  async restart() {
+    await this.kill();
+    await this.start();
+  }
+
+  async signIn(email) {
+    await this.phone.signIn({ email, password: this.server.password });
+    await this.sync();
+  }
+
+  /** Sends what is waiting, then brings the lists and the catalogue up to date. */
+  async sync() {
+    const { current } = this.phone;
+    await current.account.outbox.sender.drain();
+    await current.poller.poll();
+    if (this.phone.current) await syncCatalogue(this.account).catch(() => {});
+  }
+
+  read(source) {
+    return readNow(this.account, source);
+  }
+
+  outbox() {
+    return this.phone.db.read(sql => this.account.outbox.store.all(sql));
+  }
+}
+
+/** A phone that is signed in and synced, and is switched off when the test ends. */
+export async function phoneOf(server, email, device = {}) {
+  const phone = new TestPhone(server, device);
+  await phone.start();
+  onTestFinished(() => phone.kill());
+  await phone.signIn(email);
+  return phone;
+}
