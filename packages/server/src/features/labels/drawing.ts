@@ -1,6 +1,6 @@
 import { createRequire } from 'node:module';
 
-import bwip from 'bwip-js';
+import bwip from 'bwip-js/node';
 import PDFDocument from 'pdfkit';
 
 export type Pdf = PDFKit.PDFDocument;
