@@ -126,6 +126,7 @@ export const deliveriesQuery = pageQuery.extend({
   date: date.optional(),
   status: deliveryStatus.optional(),
 });
+export type DeliveriesQuery = z.infer<typeof deliveriesQuery>;
 
 export const labelsQuery = z.object({
   paper: z.enum(['a4', '100x150']).default('a4'),

@@ -6,6 +6,7 @@ export * from './codes';
 export * from './dashboard';
 export * from './deliveries';
 export * from './drafts';
+export * from './feeds';
 export * from './fields';
 export * from './imports';
 export * from './limits';

@@ -23,6 +23,7 @@ export const problemStatuses = {
   cutoff_passed: 409,
   delivery_void: 409,
   draft_changed: 409,
+  feed_reset: 409,
   id_in_use: 409,
   invalid_status: 409,
   window_changed: 409,

@@ -69,3 +69,4 @@ export type ReturnMove = z.infer<typeof returnMove>;
 export const returnsQuery = pageQuery.extend({
   status: returnStatus.optional(),
 });
+export type ReturnsQuery = z.infer<typeof returnsQuery>;

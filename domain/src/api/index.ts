@@ -1,6 +1,7 @@
 import { accountEndpoints } from './accounts';
 import { backOfficeEndpoints } from './backOffice';
 import { deliveryEndpoints } from './deliveries';
+import { feedEndpoints } from './feeds';
 import { orderingEndpoints } from './ordering';
 import { stockEndpoints } from './stock';
 
@@ -13,5 +14,6 @@ export const api = {
   ...orderingEndpoints,
   ...deliveryEndpoints,
   ...stockEndpoints,
+  ...feedEndpoints,
   ...backOfficeEndpoints,
 };

@@ -30,7 +30,10 @@ export async function listDocuments<
   const values: unknown[] = [...paging.values];
   const conditions = Object.entries(filters)
     .filter(([, value]) => value !== undefined && value !== null)
-    .map(([sql, value]) => `and (${sql.replaceAll('?', `$${values.push(value)}`)})`);
+    .map(
+      ([sql, value]) =>
+        `and (${sql.replaceAll('?', `$${values.push(value)}`)})`,
+    );
   const rows = await db.query<Row>(
     `${select}
      where (${alias}.created_at, ${alias}.number) < ($1, $2) ${conditions.join(' ')}
@@ -63,7 +66,9 @@ export async function claimId(
   const fingerprint = createHash('sha256')
     .update(author.profileId + JSON.stringify(content))
     .digest('base64url');
-  await tx.query('select pg_advisory_xact_lock(hashtextextended($1, 0))', [request.id]);
+  await tx.query('select pg_advisory_xact_lock(hashtextextended($1, 0))', [
+    request.id,
+  ]);
   const [earlier] = await tx.query<{ fingerprint: string | null }>(
     `select fingerprint from ${table} where id = $1`,
     [request.id],

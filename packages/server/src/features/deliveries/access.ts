@@ -29,7 +29,11 @@ export const maySee = (caller: Caller, delivery: DeliveryFacts): boolean =>
     ? delivery.driverId === caller.profileId
     : isSentFromOrTo(caller, delivery);
 
-export async function findDelivery(db: Db, caller: Caller, id: string): Promise<DeliveryFacts> {
+export async function findDelivery(
+  db: Db,
+  caller: Caller,
+  id: string,
+): Promise<DeliveryFacts> {
   const [delivery] = await db.query<DeliveryFacts>(
     `select ${deliveryFacts} from deliveries d where d.id = $1`,
     [id],

@@ -11,11 +11,15 @@ export async function listDeliveries(
   caller: Caller,
   query: DeliveriesQuery,
 ): Promise<{ items: DeliverySummary[]; next: string | null }> {
-  const { items, next } = await listDocuments<DeliverySummary & { createdAt: string }>(
+  const { items, next } = await listDocuments<
+    DeliverySummary & { createdAt: string }
+  >(
     db,
     { select: selectDeliveries(', d.created_at'), alias: 'd' },
     {
-      ...(caller.kind === 'driver' ? { 'd.driver_id = ?': caller.profileId } : scopeFilters(caller, 'd')),
+      ...(caller.kind === 'driver'
+        ? { 'd.driver_id = ?': caller.profileId }
+        : scopeFilters(caller, 'd')),
       'd.date = ?': query.date,
       'd.status = ?': query.status,
     },
@@ -28,7 +32,11 @@ const inRouteOrder = 'order by d.date, d.slot, d.stop_seq, l.code, d.number';
 const receiptsShownFor = 3 * day;
 
 /** All that an outlet has yet to receive, however overdue, and what it received lately. */
-export function outletsDeliveries(db: Db, outlet: Person, now: Date): Promise<DeliverySummary[]> {
+export function outletsDeliveries(
+  db: Db,
+  outlet: Person,
+  now: Date,
+): Promise<DeliverySummary[]> {
   return db.query(
     `${selectDeliveries()}
      where d.location_id = $1 and not d.voided
@@ -41,7 +49,11 @@ export function outletsDeliveries(db: Db, outlet: Person, now: Date): Promise<De
  * Today's stops, in the DC's zone. One from the past week stays while it is
  * unfinished and for the day on which it ends, since a round may pass midnight.
  */
-export function driversDeliveries(db: Db, driver: Person, now: Date): Promise<DeliverySummary[]> {
+export function driversDeliveries(
+  db: Db,
+  driver: Person,
+  now: Date,
+): Promise<DeliverySummary[]> {
   const today = 'timezone($2, $3::timestamptz)::date';
   return db.query(
     `${selectDeliveries()}

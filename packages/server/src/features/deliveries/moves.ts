@@ -1,4 +1,8 @@
-import type { DeliveryMove, DeliveryStatus, DeliverySummary } from '@outlet-link/domain';
+import type {
+  DeliveryMove,
+  DeliveryStatus,
+  DeliverySummary,
+} from '@outlet-link/domain';
 
 import type { Db } from '../../db/database';
 import { type Caller, isInScope } from '../../http/callers';
@@ -11,15 +15,25 @@ import { lockSource, settleSource, type Source } from './sources';
 type Target = DeliveryMove['status'];
 
 /** The statuses passed from one to another: none for a repeated or late move, null for one that is refused. */
-const passedOnTheWay: Record<DeliveryStatus, Record<Target, Target[] | null>> = {
-  planned: { departed: ['departed'], delivered: ['departed', 'delivered'], failed: ['failed'] },
+const passedOnTheWay: Record<
+  DeliveryStatus,
+  Record<Target, Target[] | null>
+> = {
+  planned: {
+    departed: ['departed'],
+    delivered: ['departed', 'delivered'],
+    failed: ['failed'],
+  },
   departed: { departed: [], delivered: ['delivered'], failed: ['failed'] },
   failed: { departed: [], delivered: ['delivered'], failed: [] },
   delivered: { departed: [], delivered: [], failed: null },
 };
 
 export const deliveryIsVoid = ({ number }: DeliverySummary): Refusal =>
-  new Refusal('delivery_void', `Delivery ${number} was withdrawn or planned again.`);
+  new Refusal(
+    'delivery_void',
+    `Delivery ${number} was withdrawn or planned again.`,
+  );
 
 /** Sets the status and writes its events, under the source's lock. Gives whether anything changed. */
 export async function setDeliveryStatus(
@@ -31,7 +45,10 @@ export async function setDeliveryStatus(
 ): Promise<boolean> {
   const passed = passedOnTheWay[delivery.status][status];
   if (!passed) {
-    throw new Refusal('invalid_status', `Delivery ${delivery.number} is already ${delivery.status}.`);
+    throw new Refusal(
+      'invalid_status',
+      `Delivery ${delivery.number} is already ${delivery.status}.`,
+    );
   }
   if (passed.length === 0) return false;
   if (delivery.voided) throw deliveryIsVoid(delivery);
@@ -41,14 +58,29 @@ export async function setDeliveryStatus(
      where id = $1`,
     [delivery.id, status, note, now],
   );
-  const changes = passed.map(step => ({ docId: delivery.id, status: step, note }));
+  const changes = passed.map(step => ({
+    docId: delivery.id,
+    status: step,
+    note,
+  }));
   await recordEvents(tx, 'delivery', changes, actor, at);
   return true;
 }
 
 /** A phone's clock may be wrong, but nothing happens to a delivery before it is planned or after now. */
-export const plausibleTime = (claimed: string | undefined, plannedAt: string, now: Date): Date =>
-  claimed ? new Date(Math.min(Math.max(Date.parse(claimed), Date.parse(plannedAt)), now.getTime())) : now;
+export const plausibleTime = (
+  claimed: string | undefined,
+  plannedAt: string,
+  now: Date,
+): Date =>
+  claimed
+    ? new Date(
+        Math.min(
+          Math.max(Date.parse(claimed), Date.parse(plannedAt)),
+          now.getTime(),
+        ),
+      )
+    : now;
 
 export async function moveDelivery(
   tx: Db,
@@ -76,16 +108,26 @@ export async function voidDeliveries(
   actor: Actor,
   now: Date,
 ): Promise<void> {
-  const changes = await tx.query<{ docId: string; status: string; note: string }>(
+  const changes = await tx.query<{
+    docId: string;
+    status: string;
+    note: string;
+  }>(
     `update deliveries set voided = true, version = version + 1, updated_at = $4
      where ${source.column} = $1 and id = coalesce($2, id) and status = any($3) and not voided
      returning id as doc_id, 'voided' as status, $5::text as note`,
     [source.id, which.id ?? null, which.statuses, now, which.note],
   );
-  if (changes.length > 0) await recordEvents(tx, 'delivery', changes, actor, now);
+  if (changes.length > 0)
+    await recordEvents(tx, 'delivery', changes, actor, now);
 }
 
-export async function withdrawDelivery(tx: Db, caller: Caller, id: string, now: Date): Promise<void> {
+export async function withdrawDelivery(
+  tx: Db,
+  caller: Caller,
+  id: string,
+  now: Date,
+): Promise<void> {
   const facts = await findDelivery(tx, caller, id);
   if (!isInScope(caller, facts)) throw notFound('delivery');
   const source = await lockSource(tx, facts, now);
@@ -97,6 +139,12 @@ export async function withdrawDelivery(tx: Db, caller: Caller, id: string, now: 
       `Delivery ${number} is marked ${status}; only one that is still planned can be withdrawn.`,
     );
   }
-  await voidDeliveries(tx, source, { id, statuses: [status], note: 'Withdrawn' }, caller, now);
+  await voidDeliveries(
+    tx,
+    source,
+    { id, statuses: [status], note: 'Withdrawn' },
+    caller,
+    now,
+  );
   await settleSource(tx, source, caller, now);
 }

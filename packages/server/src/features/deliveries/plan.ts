@@ -11,7 +11,10 @@ import { type OpenLine, shipmentOf } from './shipment';
 import { lockSource, settleSource, type Source } from './sources';
 
 /** The active drivers whom a caller may assign: for a manager, those of their own DC. */
-export function driversFor(db: Db, caller: Caller): Promise<{ id: string; name: string }[]> {
+export function driversFor(
+  db: Db,
+  caller: Caller,
+): Promise<{ id: string; name: string }[]> {
   return db.query(
     `select id, name from profiles
      where role = 'driver' and active and dc_id = coalesce($1, dc_id) order by name, id`,
@@ -22,7 +25,10 @@ export function driversFor(db: Db, caller: Caller): Promise<{ id: string; name: 
 async function checkDriver(db: Db, caller: Caller, driverId: string) {
   const drivers = await driversFor(db, caller);
   if (!drivers.some(driver => driver.id === driverId)) {
-    throw new Refusal('invalid_request', 'driverId: There is no such active driver.');
+    throw new Refusal(
+      'invalid_request',
+      'driverId: There is no such active driver.',
+    );
   }
 }
 
@@ -42,7 +48,11 @@ async function openLinesOf(tx: Db, source: Source): Promise<OpenLine[]> {
 }
 
 /** The stop that the driver already makes at this outlet in this window, or else a new last one. */
-async function defaultStop(tx: Db, driverId: string | null, { date, slot, locationId }: Source) {
+async function defaultStop(
+  tx: Db,
+  driverId: string | null,
+  { date, slot, locationId }: Source,
+) {
   const { stop } = only(
     await tx.query<{ stop: number }>(
       `select coalesce(min(stop_seq) filter (where location_id = $3 and slot = $4), max(stop_seq) + 1, 1) as stop
@@ -70,10 +80,26 @@ export async function planDelivery(
   if (driverId) await checkDriver(tx, caller, driverId);
   checkPalletCodes(plan.pallets, source.locationCode);
 
-  await voidDeliveries(tx, source, { statuses: ['failed'], note: 'Planned again' }, caller, now);
-  const { lines, contents } = shipmentOf(plan, await openLinesOf(tx, source), source.number);
-  const [qrCode, ...labels] = await mintLabels(tx, source.locationCode, 1 + plan.pallets.length);
-  const stopSeq = plan.stopSeq ?? (await defaultStop(tx, driverId, { ...source, date, slot }));
+  await voidDeliveries(
+    tx,
+    source,
+    { statuses: ['failed'], note: 'Planned again' },
+    caller,
+    now,
+  );
+  const { lines, contents } = shipmentOf(
+    plan,
+    await openLinesOf(tx, source),
+    source.number,
+  );
+  const [qrCode, ...labels] = await mintLabels(
+    tx,
+    source.locationCode,
+    1 + plan.pallets.length,
+  );
+  const stopSeq =
+    plan.stopSeq ??
+    (await defaultStop(tx, driverId, { ...source, date, slot }));
 
   const delivery = only(
     await tx.query<{ id: string; qrCode: string }>(
@@ -81,7 +107,15 @@ export async function planDelivery(
                                qr_code, partial, line_count, pallet_count, created_at, updated_at)
        values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $12) returning id, qr_code`,
       [
-        ...[source.id, source.locationId, source.dcId, driverId, date, slot, stopSeq],
+        ...[
+          source.id,
+          source.locationId,
+          source.dcId,
+          driverId,
+          date,
+          slot,
+          stopSeq,
+        ],
         ...[qrCode, plan.partial ?? false, lines.length, contents.length, now],
       ],
     ),
@@ -98,8 +132,17 @@ export async function planDelivery(
       contents.map(each => each && JSON.stringify(each)),
     ],
   );
-  await claimCodes(tx, delivery.id, [{ qrCode: delivery.qrCode, palletId: null }, ...pallets]);
-  await recordEvents(tx, 'delivery', [{ docId: delivery.id, status: 'planned' }], caller, now);
+  await claimCodes(tx, delivery.id, [
+    { qrCode: delivery.qrCode, palletId: null },
+    ...pallets,
+  ]);
+  await recordEvents(
+    tx,
+    'delivery',
+    [{ docId: delivery.id, status: 'planned' }],
+    caller,
+    now,
+  );
   await settleSource(tx, source, caller, now);
   return delivery.id;
 }

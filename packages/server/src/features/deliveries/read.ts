@@ -1,4 +1,9 @@
-import type { Delivery, DeliveryLine, DeliverySummary, Pallet } from '@outlet-link/domain';
+import type {
+  Delivery,
+  DeliveryLine,
+  DeliverySummary,
+  Pallet,
+} from '@outlet-link/domain';
 
 import { type Db, only } from '../../db/database';
 import { locationName } from '../chain/references';
@@ -32,8 +37,15 @@ export function deliveriesOf(
   );
 }
 
-export async function readDeliverySummary(db: Db, id: string): Promise<DeliverySummary> {
-  return only(await db.query<DeliverySummary>(`${selectDeliveries()} where d.id = $1`, [id]));
+export async function readDeliverySummary(
+  db: Db,
+  id: string,
+): Promise<DeliverySummary> {
+  return only(
+    await db.query<DeliverySummary>(`${selectDeliveries()} where d.id = $1`, [
+      id,
+    ]),
+  );
 }
 
 export function palletsOf(db: Db, deliveryId: string): Promise<Pallet[]> {

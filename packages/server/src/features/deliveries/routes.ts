@@ -44,7 +44,8 @@ export const deliveries: Feature = {
     route(api.currentDeliveries, {
       access: ['outlet', 'driver'],
       async handle({ db, caller, now }) {
-        const list = caller.kind === 'driver' ? driversDeliveries : outletsDeliveries;
+        const list =
+          caller.kind === 'driver' ? driversDeliveries : outletsDeliveries;
         return { items: await list(db, caller, now), next: null };
       },
     }),
@@ -62,7 +63,10 @@ export const deliveries: Feature = {
     }),
     route(api.drivers, {
       access: planners,
-      handle: async ({ db, caller }) => ({ items: await driversFor(db, caller), next: null }),
+      handle: async ({ db, caller }) => ({
+        items: await driversFor(db, caller),
+        next: null,
+      }),
     }),
   ],
 };

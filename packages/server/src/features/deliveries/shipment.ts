@@ -40,17 +40,24 @@ export function shipmentOf(
     given.map(({ productId, unit, qty }) => {
       const line = byProduct.get(productId);
       if (!line) {
-        throw new Refusal('unknown_product', `The product ${productId} is not on ${reference}.`);
+        throw new Refusal(
+          'unknown_product',
+          `The product ${productId} is not on ${reference}.`,
+        );
       }
       const amount = { unit: unit ?? line.unit, qty };
       return { productId, ...amount, pieces: piecesOf(amount, line) };
     });
 
   const contents = plan.pallets.map(({ lines }) =>
-    lines ? measure(lines).map(({ productId, pieces }) => ({ productId, pieces })) : null,
+    lines
+      ? measure(lines).map(({ productId, pieces }) => ({ productId, pieces }))
+      : null,
   );
   const onPallets = piecesByProduct(contents.flatMap(each => each ?? []));
-  const given = new Map(measure(plan.lines ?? []).map(line => [line.productId, line]));
+  const given = new Map(
+    measure(plan.lines ?? []).map(line => [line.productId, line]),
+  );
 
   const isAllShipped = ordered.every(line => line.outstanding === 0);
   // A pallet that turns up late comes with its code, after everything was shipped.

@@ -34,7 +34,8 @@ export async function lockSource(
   { orderId, toId }: { orderId?: string | null; toId?: string | null },
   now: Date,
 ): Promise<Source> {
-  const columns = 's.id, s.number, s.status, s.dc_id, l.id as location_id, l.code as location_code';
+  const columns =
+    's.id, s.number, s.status, s.dc_id, l.id as location_id, l.code as location_code';
   const [source] = orderId
     ? await tx.query<Source>(
         `select 'order' as kind, 'order_id' as column, ${columns},
@@ -64,7 +65,9 @@ export async function settleSource(
   at: Date = now,
 ): Promise<void> {
   const progress = only(
-    await tx.query<Record<'hasLeft' | 'isDelivered' | 'isReceived', boolean | null>>(
+    await tx.query<
+      Record<'hasLeft' | 'isDelivered' | 'isReceived', boolean | null>
+    >(
       `select bool_or(status in ('departed', 'delivered')) as has_left,
               bool_or(not partial) and bool_and(status = 'delivered') as is_delivered,
               bool_or(not partial) and bool_and(receipt_created_at is not null) as is_received
@@ -74,10 +77,22 @@ export async function settleSource(
   );
   if (source.kind === 'transfer') {
     const underway = progress.hasLeft ? 'in_transit' : 'open';
-    await advanceTransfer(tx, source.id, progress.isReceived ? 'received' : underway, actor, at);
+    await advanceTransfer(
+      tx,
+      source.id,
+      progress.isReceived ? 'received' : underway,
+      actor,
+      at,
+    );
   } else {
     const underway = progress.hasLeft ? 'dispatched' : 'accepted';
-    await moveOrder(tx, source.id, progress.isDelivered ? 'delivered' : underway, actor, at);
+    await moveOrder(
+      tx,
+      source.id,
+      progress.isDelivered ? 'delivered' : underway,
+      actor,
+      at,
+    );
     await touchOrder(tx, source.id, now);
   }
 }

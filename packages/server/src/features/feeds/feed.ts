@@ -22,7 +22,9 @@ const bookmark = z.tuple([z.int().nonnegative(), id.nullable()]);
  */
 function numberNewEvents(db: Db, feed: Feed): Promise<boolean> {
   return db.transaction(async tx => {
-    await tx.query('select pg_advisory_xact_lock(hashtext($1))', [`outlet-link ${feed} feed`]);
+    await tx.query('select pg_advisory_xact_lock(hashtext($1))', [
+      `outlet-link ${feed} feed`,
+    ]);
     const numbered = await tx.query(
       `update status_events e set feed_position = waiting.rank + (
          select coalesce(max(feed_position), 0) from status_events where doc_type = $1)
@@ -38,7 +40,11 @@ function numberNewEvents(db: Db, feed: Feed): Promise<boolean> {
   });
 }
 
-async function checkBookmark(db: Db, feed: Feed, [place, eventId]: z.infer<typeof bookmark>) {
+async function checkBookmark(
+  db: Db,
+  feed: Feed,
+  [place, eventId]: z.infer<typeof bookmark>,
+) {
   const [entry] = await db.query(
     'select true from status_events where doc_type = $1 and feed_position = $2 and id = $3',
     [feed, place, eventId],
@@ -61,7 +67,11 @@ export async function readFeed<Item>(
   const after = readCursor(cursor, bookmark);
   await checkBookmark(db, feed, after);
   const isBehind = await numberNewEvents(db, feed);
-  const entries = await db.query<{ id: string; docId: string; feedPosition: number }>(
+  const entries = await db.query<{
+    id: string;
+    docId: string;
+    feedPosition: number;
+  }>(
     `select id, doc_id, feed_position from status_events
      where doc_type = $1 and feed_position > $2 order by feed_position limit $3`,
     [feed, after[0], limit + 1],
@@ -75,5 +85,9 @@ export async function readFeed<Item>(
   }
   const last = page.at(-1);
   const reached = last ? writeCursor([last.feedPosition, last.id]) : cursor;
-  return { items, next: isBehind || entries.length > limit ? reached : null, cursor: reached };
+  return {
+    items,
+    next: isBehind || entries.length > limit ? reached : null,
+    cursor: reached,
+  };
 }

@@ -15,12 +15,20 @@ export const labels: Feature = {
         const delivery = await readDelivery(db, params.id);
         if (delivery.voided) throw deliveryIsVoid(delivery);
         if (query.only === 'labels' && delivery.palletCount === 0) {
-          throw new Refusal('invalid_request', `Delivery ${delivery.number} has no pallets.`);
+          throw new Refusal(
+            'invalid_request',
+            `Delivery ${delivery.number} has no pallets.`,
+          );
         }
         // Loaded on first use: the PDF and barcode libraries are large, and would slow every start.
         const { renderLabels } = await import('./render');
         const pdf = await renderLabels(delivery, query);
-        reply.type('application/pdf').header('content-disposition', `inline; filename="${delivery.number}.pdf"`);
+        reply
+          .type('application/pdf')
+          .header(
+            'content-disposition',
+            `inline; filename="${delivery.number}.pdf"`,
+          );
         return pdf;
       },
     }),

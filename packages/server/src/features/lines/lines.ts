@@ -1,4 +1,10 @@
-import { type DcLine, type Line, type LineInput, type PackSizes, piecesOf } from '@outlet-link/domain';
+import {
+  type DcLine,
+  type Line,
+  type LineInput,
+  type PackSizes,
+  piecesOf,
+} from '@outlet-link/domain';
 
 import { columnsOf, type Db } from '../../db/database';
 import { Refusal } from '../../http/refusal';
@@ -8,8 +14,14 @@ export type StoredLine = Omit<Line, 'sku' | 'name'>;
 type LineKind = 'order' | 'transfer' | 'delivery' | 'return' | 'write_off';
 
 /** The one column that some kinds of line have beyond `lineColumns`. */
-const extras: Partial<Record<LineKind, { column: string; field: string; type: string }>> = {
-  delivery: { column: 'ordered_pieces', field: 'orderedPieces', type: 'bigint' },
+const extras: Partial<
+  Record<LineKind, { column: string; field: string; type: string }>
+> = {
+  delivery: {
+    column: 'ordered_pieces',
+    field: 'orderedPieces',
+    type: 'bigint',
+  },
   return: { column: 'reason', field: 'reason', type: 'text' },
 };
 
@@ -42,7 +54,15 @@ export async function insertLines<Row extends StoredLine>(
                               $7::int[] ${extra ? `, $8::${extra.type}[]` : ''}) with ordinality`,
     [
       documentId,
-      ...columnsOf(lines, 'productId', 'unit', 'qty', 'pieces', 'piecesPerPack', 'packsPerCarton'),
+      ...columnsOf(
+        lines,
+        'productId',
+        'unit',
+        'qty',
+        'pieces',
+        'piecesPerPack',
+        'packsPerCarton',
+      ),
       ...(extra ? columnsOf(lines, extra.field as keyof Row) : []),
     ],
   );
@@ -61,12 +81,20 @@ export async function countLines<Input extends LineInput>(
   return inputs.map((input, index) => {
     const product = products.get(input.productId);
     if (!product) {
-      throw new Refusal('unknown_product', `The product of line ${index + 1} is not in the catalogue.`);
+      throw new Refusal(
+        'unknown_product',
+        `The product of line ${index + 1} is not in the catalogue.`,
+      );
     }
     const sizes = {
       piecesPerPack: input.piecesPerPack ?? product.piecesPerPack,
       packsPerCarton: input.packsPerCarton ?? product.packsPerCarton,
     };
-    return { ...input, ...sizes, pieces: piecesOf(input, sizes), dcLine: product.dcLine };
+    return {
+      ...input,
+      ...sizes,
+      pieces: piecesOf(input, sizes),
+      dcLine: product.dcLine,
+    };
   });
 }

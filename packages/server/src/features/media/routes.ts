@@ -11,7 +11,10 @@ export const media: Feature = {
       access: ['outlet'],
       async upload({ request, settings, caller }) {
         const bytes = await receiveFile(request);
-        return { bytes, path: await savePhoto(settings.photoDir, bytes, caller) };
+        return {
+          bytes,
+          path: await savePhoto(settings.photoDir, bytes, caller),
+        };
       },
       async handle({ db, caller, upload: { path }, now }) {
         await recordUpload(db, path, caller.locationId, now);
@@ -26,7 +29,9 @@ export const media: Feature = {
           (isForAll || (await maySeeUpload(db, caller, photoPathOf(name)))) &&
           (await readPhoto(settings.photoDir, name, query.size));
         if (!photo) throw notFound('photo');
-        reply.type(photo.type).header('cache-control', 'private, max-age=31536000, immutable');
+        reply
+          .type(photo.type)
+          .header('cache-control', 'private, max-age=31536000, immutable');
         // The next person to sign in on this browser must not get it from the cache.
         if (!isForAll) reply.header('vary', 'authorization');
         return photo.bytes;

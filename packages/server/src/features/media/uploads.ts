@@ -12,11 +12,17 @@ const formOverhead = 64 * 1024;
 
 /** The bytes of a form's first file, whatever its field is called. */
 export async function receiveFile(request: FastifyRequest): Promise<Buffer> {
-  if (Number(request.headers['content-length']) > limits.photoBytes + formOverhead) {
+  if (
+    Number(request.headers['content-length']) >
+    limits.photoBytes + formOverhead
+  ) {
     throw photoTooLarge();
   }
   if (!request.isMultipart()) {
-    throw new Refusal('unsupported_media', 'Send the photo as multipart/form-data.');
+    throw new Refusal(
+      'unsupported_media',
+      'Send the photo as multipart/form-data.',
+    );
   }
   const bytes = await request
     .file({ limits: { fields: 10, fieldSize: 1024 } })
@@ -24,14 +30,22 @@ export async function receiveFile(request: FastifyRequest): Promise<Buffer> {
     .catch((error: { code?: string }) => {
       throw error.code === 'FST_REQ_FILE_TOO_LARGE'
         ? photoTooLarge()
-        : new Refusal('malformed_request', 'The upload is cut short or is not a valid form.');
+        : new Refusal(
+            'malformed_request',
+            'The upload is cut short or is not a valid form.',
+          );
     });
   if (!bytes) throw new Refusal('invalid_request', 'The form holds no file.');
   return bytes;
 }
 
 /** Lets the location's write-offs name a photo that `savePhoto` has stored for it. */
-export async function recordUpload(db: Db, path: string, locationId: string, now: Date): Promise<void> {
+export async function recordUpload(
+  db: Db,
+  path: string,
+  locationId: string,
+  now: Date,
+): Promise<void> {
   await db.query(
     'insert into uploads (path, location_id, created_at) values ($1, $2, $3) on conflict do nothing',
     [path, locationId, now],
@@ -39,8 +53,13 @@ export async function recordUpload(db: Db, path: string, locationId: string, now
 }
 
 /** A write-off's photo is for its outlet, that outlet's DC, the DC it had at the time, and the back office. */
-export async function maySeeUpload(db: Db, caller: Caller, path: string): Promise<boolean> {
-  if (caller.kind !== 'outlet' && caller.kind !== 'dc_manager') return caller.kind === 'back_office';
+export async function maySeeUpload(
+  db: Db,
+  caller: Caller,
+  path: string,
+): Promise<boolean> {
+  if (caller.kind !== 'outlet' && caller.kind !== 'dc_manager')
+    return caller.kind === 'back_office';
   const found = await db.query(
     `select from uploads u join locations l on l.id = u.location_id
      where u.path = $1 and ($2 in (l.id, l.dc_id) or

@@ -15,6 +15,7 @@ import {
   lookUpProducts,
   type ProductFacts,
 } from '../catalogue/lookup';
+import { deliveriesOf } from '../deliveries/read';
 import { eventsOf } from '../events/events';
 import { type DraftSupply, draftSupplyOf } from '../schedule/supply';
 
@@ -161,6 +162,10 @@ export async function detailOf(db: Db, header: OrderHeader): Promise<Order> {
     ...summaryOf(header),
     lines: await linesOf(db, header),
     events: await eventsOf(db, 'order', header.id),
-    deliveries: [],
+    // Planning a delivery accepts the order, so a submitted one has none.
+    deliveries:
+      header.status === 'submitted'
+        ? []
+        : await deliveriesOf(db, 'order_id', header.id),
   };
 }

@@ -22,7 +22,10 @@ export const receiptSummaries = {
 
 export async function readReceipt(db: Db, id: string): Promise<Receipt> {
   const summary = only(
-    await db.query<ReceiptSummary>(`${receiptSummaries.select} where r.id = $1`, [id]),
+    await db.query<ReceiptSummary>(
+      `${receiptSummaries.select} where r.id = $1`,
+      [id],
+    ),
   );
   const lines = await db.query<ReceiptLine>(
     `select c.product_id, p.sku, p.name, l.unit, l.pieces_per_pack, l.packs_per_carton,
@@ -34,5 +37,9 @@ export async function readReceipt(db: Db, id: string): Promise<Receipt> {
     [id, summary.deliveryId],
   );
   const pallets = await palletsOf(db, summary.deliveryId);
-  return { ...summary, lines, pallets: pallets.map(({ lines, ...pallet }) => pallet) };
+  return {
+    ...summary,
+    lines,
+    pallets: pallets.map(({ lines, ...pallet }) => pallet),
+  };
 }

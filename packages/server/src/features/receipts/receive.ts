@@ -1,11 +1,19 @@
-import { type DeliverySummary, isDifference, type ReceiptInput } from '@outlet-link/domain';
+import {
+  type DeliverySummary,
+  isDifference,
+  type ReceiptInput,
+} from '@outlet-link/domain';
 
 import { columnsOf, type Db } from '../../db/database';
 import type { Person } from '../../http/callers';
 import { claimId } from '../../http/documents';
 import { Refusal } from '../../http/refusal';
 import { findDelivery } from '../deliveries/access';
-import { deliveryIsVoid, plausibleTime, setDeliveryStatus } from '../deliveries/moves';
+import {
+  deliveryIsVoid,
+  plausibleTime,
+  setDeliveryStatus,
+} from '../deliveries/moves';
 import { readDeliverySummary } from '../deliveries/read';
 import { lockSource, settleSource } from '../deliveries/sources';
 import { recordEvents } from '../events/events';
@@ -21,7 +29,11 @@ function refuseSecondReceipt(delivery: DeliverySummary, id: string) {
 }
 
 /** Every shipped line with its counts; one that was left out arrived as expected. */
-async function countedLines(tx: Db, delivery: DeliverySummary, { lines }: ReceiptInput) {
+async function countedLines(
+  tx: Db,
+  delivery: DeliverySummary,
+  { lines }: ReceiptInput,
+) {
   const shipped = await tx.query<{ productId: string; pieces: number }>(
     'select product_id, pieces from delivery_lines where delivery_id = $1',
     [delivery.id],
@@ -37,13 +49,20 @@ async function countedLines(tx: Db, delivery: DeliverySummary, { lines }: Receip
   shipped.forEach(line => counts.delete(line.productId));
   const [stray] = counts.keys();
   if (stray) {
-    throw new Refusal('unknown_product', `The product ${stray} is not on delivery ${delivery.number}.`);
+    throw new Refusal(
+      'unknown_product',
+      `The product ${stray} is not on delivery ${delivery.number}.`,
+    );
   }
   return counted;
 }
 
 /** Gives how many are missing. */
-async function markPallets(tx: Db, delivery: DeliverySummary, { palletIds }: ReceiptInput) {
+async function markPallets(
+  tx: Db,
+  delivery: DeliverySummary,
+  { palletIds }: ReceiptInput,
+) {
   const pallets = await tx.query<{ id: string }>(
     `update pallets set status = case when id = any($2) then 'received' else 'missing' end
      where delivery_id = $1 returning id`,
@@ -51,7 +70,10 @@ async function markPallets(tx: Db, delivery: DeliverySummary, { palletIds }: Rec
   );
   const stray = palletIds.find(id => !pallets.some(pallet => pallet.id === id));
   if (stray) {
-    throw new Refusal('invalid_request', `The pallet ${stray} is not on delivery ${delivery.number}.`);
+    throw new Refusal(
+      'invalid_request',
+      `The pallet ${stray} is not on delivery ${delivery.number}.`,
+    );
   }
   return pallets.length - new Set(palletIds).size;
 }
@@ -65,14 +87,22 @@ export async function receiveDelivery(
 ): Promise<void> {
   const facts = await findDelivery(tx, receiver, input.deliveryId);
   if (facts.locationId !== receiver.locationId) {
-    throw new Refusal('forbidden', 'A delivery is received by those to whom it is sent.');
+    throw new Refusal(
+      'forbidden',
+      'A delivery is received by those to whom it is sent.',
+    );
   }
   const source = await lockSource(tx, facts, now);
   const delivery = await readDeliverySummary(tx, facts.id);
   refuseSecondReceipt(delivery, input.id);
   // Confirm pressed twice gives the same counts at two times.
   const { at, session, ...content } = input;
-  const { fingerprint, isRepeat } = await claimId(tx, 'receipts', receiver, content);
+  const { fingerprint, isRepeat } = await claimId(
+    tx,
+    'receipts',
+    receiver,
+    content,
+  );
   if (isRepeat) return;
   if (delivery.voided) throw deliveryIsVoid(delivery);
 
@@ -83,22 +113,51 @@ export async function receiveDelivery(
                            difference_count, missing_pallet_count, created_at)
      values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)`,
     [
-      ...[input.id, fingerprint, facts.id, facts.locationId, facts.dcId, session, new Date(at)],
+      ...[
+        input.id,
+        fingerprint,
+        facts.id,
+        facts.locationId,
+        facts.dcId,
+        session,
+        new Date(at),
+      ],
       ...[receiver.profileId, lines.filter(isDifference).length, missing, now],
     ],
   );
   await tx.query(
     `insert into receipt_lines (receipt_id, product_id, expected_qty, received_qty, damaged_qty)
      select $1, * from unnest($2::uuid[], $3::bigint[], $4::bigint[], $5::bigint[])`,
-    [input.id, ...columnsOf(lines, 'productId', 'expectedQty', 'receivedQty', 'damagedQty')],
+    [
+      input.id,
+      ...columnsOf(
+        lines,
+        'productId',
+        'expectedQty',
+        'receivedQty',
+        'damagedQty',
+      ),
+    ],
   );
-  await recordEvents(tx, 'receipt', [{ docId: input.id, status: 'received' }], receiver, now);
+  await recordEvents(
+    tx,
+    'receipt',
+    [{ docId: input.id, status: 'received' }],
+    receiver,
+    now,
+  );
 
   await tx.query(
     'update deliveries set receipt_created_at = $2, version = version + 1 where id = $1',
     [facts.id, now],
   );
   const times = { at: plausibleTime(at, facts.createdAt, now), now };
-  await setDeliveryStatus(tx, delivery, { status: 'delivered' }, receiver, times);
+  await setDeliveryStatus(
+    tx,
+    delivery,
+    { status: 'delivered' },
+    receiver,
+    times,
+  );
   await settleSource(tx, source, receiver, now, times.at);
 }

@@ -1,6 +1,11 @@
 import { api, type ReceiptSummary } from '@outlet-link/domain';
 
-import { listDocuments, placesOf, replayById, scopeFilters } from '../../http/documents';
+import {
+  listDocuments,
+  placesOf,
+  replayById,
+  scopeFilters,
+} from '../../http/documents';
 import { notFound } from '../../http/refusal';
 import { type Feature, route } from '../../http/route';
 import { isSentFromOrTo } from '../deliveries/access';
@@ -37,7 +42,8 @@ export const receipts: Feature = {
       access: readers,
       async handle({ db, caller, params }) {
         const places = await placesOf(db, 'receipts', params.id);
-        if (!places || !isSentFromOrTo(caller, places)) throw notFound('receipt');
+        if (!places || !isSentFromOrTo(caller, places))
+          throw notFound('receipt');
         return readReceipt(db, params.id);
       },
     }),

@@ -1,4 +1,9 @@
-import type { Return, ReturnsQuery, ReturnStatus, ReturnSummary } from '@outlet-link/domain';
+import type {
+  Return,
+  ReturnsQuery,
+  ReturnStatus,
+  ReturnSummary,
+} from '@outlet-link/domain';
 
 import { type Db, only } from '../../db/database';
 import { type Caller, isInScope } from '../../http/callers';
@@ -33,10 +38,22 @@ export async function readReturn(db: Db, id: string): Promise<Return> {
 }
 
 /** A driver sees a return only once it is approved. */
-export async function findReturn(db: Db, caller: Caller, id: string): Promise<ReturnSummary> {
-  const [found] = await db.query<ReturnSummary>(`${selectReturns()} where r.id = $1`, [id]);
-  const isUnapproved = found?.status === 'requested' || found?.status === 'rejected';
-  if (!found || !isInScope(caller, found) || (caller.kind === 'driver' && isUnapproved)) {
+export async function findReturn(
+  db: Db,
+  caller: Caller,
+  id: string,
+): Promise<ReturnSummary> {
+  const [found] = await db.query<ReturnSummary>(
+    `${selectReturns()} where r.id = $1`,
+    [id],
+  );
+  const isUnapproved =
+    found?.status === 'requested' || found?.status === 'rejected';
+  if (
+    !found ||
+    !isInScope(caller, found) ||
+    (caller.kind === 'driver' && isUnapproved)
+  ) {
     throw notFound('return');
   }
   return found;

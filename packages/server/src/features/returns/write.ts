@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { type ReturnInput, type ReturnMove, returnMoves, totalPieces } from '@outlet-link/domain';
+import {
+  type ReturnInput,
+  type ReturnMove,
+  returnMoves,
+  totalPieces,
+} from '@outlet-link/domain';
 
 import type { Db } from '../../db/database';
 import type { Person } from '../../http/callers';
@@ -38,7 +43,14 @@ export async function createReturns(
                             line_count, total_pieces, created_by, created_at)
        values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)`,
       [
-        ...[id, fingerprint, input.kind, author.locationId, dcId, input.note ?? ''],
+        ...[
+          id,
+          fingerprint,
+          input.kind,
+          author.locationId,
+          dcId,
+          input.note ?? '',
+        ],
         ...[lines.length, totalPieces(lines), author.profileId, now],
       ],
     );
@@ -64,12 +76,18 @@ export async function moveReturn(
   await tx.query('select from returns where id = $1 for no key update', [id]);
   const found = await findReturn(tx, caller, id);
   if (caller.kind !== by) {
-    throw new Refusal('forbidden', `Only ${roleNames[by]} can mark a return ${status}.`);
+    throw new Refusal(
+      'forbidden',
+      `Only ${roleNames[by]} can mark a return ${status}.`,
+    );
   }
   if (found.status !== from) {
     const events = await eventsOf(tx, 'return', id);
     if (events.some(event => event.status === status)) return;
-    throw new Refusal('invalid_status', `Return ${found.number} is ${found.status}, so it cannot be ${status}.`);
+    throw new Refusal(
+      'invalid_status',
+      `Return ${found.number} is ${found.status}, so it cannot be ${status}.`,
+    );
   }
   const note = reason || null;
   await tx.query(

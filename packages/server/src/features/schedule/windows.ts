@@ -25,14 +25,17 @@ export interface CutoffRule {
   closedDates: string[];
 }
 
-const zoned = (at: number, timeZone: string) =>
+export const zoned = (at: number, timeZone: string): Temporal.ZonedDateTime =>
   Temporal.Instant.fromEpochMilliseconds(at).toZonedDateTimeISO(timeZone);
 
 const isoOf = (at: Temporal.ZonedDateTime) =>
   new Date(at.epochMilliseconds).toISOString();
 
 /** The first moment at which the DC's clock shows the cut-off time or later. */
-function cutoffOn(date: Temporal.PlainDate, rule: CutoffRule) {
+export function cutoffOn(
+  date: Temporal.PlainDate,
+  rule: CutoffRule,
+): Temporal.ZonedDateTime {
   const onTheClock = date.toPlainDateTime(rule.cutoffTime);
   const at = onTheClock.toZonedDateTime(rule.timeZone, {
     disambiguation: 'earlier',

@@ -1,4 +1,8 @@
-import type { Transfer, TransfersQuery, TransferSummary } from '@outlet-link/domain';
+import type {
+  Transfer,
+  TransfersQuery,
+  TransferSummary,
+} from '@outlet-link/domain';
 
 import type { Db } from '../../db/database';
 import type { Caller } from '../../http/callers';
@@ -21,7 +25,8 @@ const select = `
 const involves = (place: string) =>
   `t.from_location_id = ${place} or t.to_location_id = ${place} or t.dc_id = ${place}`;
 
-const workplaceOf = (caller: Caller) => (caller.profileId === null ? null : caller.locationId);
+const workplaceOf = (caller: Caller) =>
+  caller.profileId === null ? null : caller.locationId;
 
 export function listTransfers(
   db: Db,
@@ -30,7 +35,10 @@ export function listTransfers(
 ): Promise<{ items: TransferSummary[]; next: string | null }> {
   const place = workplaceOf(caller);
   if (direction && !place) {
-    throw new Refusal('invalid_request', 'direction: A key has no location to see it from.');
+    throw new Refusal(
+      'invalid_request',
+      'direction: A key has no location to see it from.',
+    );
   }
   const sides = {
     incoming: 't.to_location_id = ?',
@@ -39,12 +47,19 @@ export function listTransfers(
   return listDocuments(
     db,
     { select, alias: 't' },
-    { [direction ? sides[direction] : involves('?')]: place, 't.status = ?': status },
+    {
+      [direction ? sides[direction] : involves('?')]: place,
+      't.status = ?': status,
+    },
     page,
   );
 }
 
-export async function readTransfer(db: Db, caller: Caller, id: string): Promise<Transfer> {
+export async function readTransfer(
+  db: Db,
+  caller: Caller,
+  id: string,
+): Promise<Transfer> {
   const [summary] = await db.query<TransferSummary>(
     `${select} where t.id = $1 and ($2::uuid is null or ${involves('$2')})`,
     [id, workplaceOf(caller)],

@@ -1,7 +1,12 @@
 import { api, type WriteOffSummary } from '@outlet-link/domain';
 
 import { isInScope } from '../../http/callers';
-import { listDocuments, placesOf, replayById, scopeFilters } from '../../http/documents';
+import {
+  listDocuments,
+  placesOf,
+  replayById,
+  scopeFilters,
+} from '../../http/documents';
 import { notFound } from '../../http/refusal';
 import { type Feature, route } from '../../http/route';
 import { createWriteOff, readWriteOff, writeOffSummaries } from './writeOffs';
@@ -21,7 +26,12 @@ export const writeOffs: Feature = {
     route(api.writeOffs, {
       access: readers,
       handle: ({ db, caller, query }) =>
-        listDocuments<WriteOffSummary>(db, writeOffSummaries, scopeFilters(caller, 'w'), query),
+        listDocuments<WriteOffSummary>(
+          db,
+          writeOffSummaries,
+          scopeFilters(caller, 'w'),
+          query,
+        ),
     }),
     route(api.writeOff, {
       access: readers,

@@ -1,4 +1,9 @@
-import { totalPieces, type WriteOff, type WriteOffInput, type WriteOffSummary } from '@outlet-link/domain';
+import {
+  totalPieces,
+  type WriteOff,
+  type WriteOffInput,
+  type WriteOffSummary,
+} from '@outlet-link/domain';
 
 import { type Db, only } from '../../db/database';
 import type { Person } from '../../http/callers';
@@ -21,7 +26,12 @@ export const writeOffSummaries = {
 
 export async function readWriteOff(db: Db, id: string): Promise<WriteOff> {
   return {
-    ...only(await db.query<WriteOffSummary>(`${writeOffSummaries.select} where w.id = $1`, [id])),
+    ...only(
+      await db.query<WriteOffSummary>(
+        `${writeOffSummaries.select} where w.id = $1`,
+        [id],
+      ),
+    ),
     lines: await linesOf(db, 'write_off', id),
   };
 }
@@ -32,11 +42,19 @@ export async function createWriteOff(
   input: WriteOffInput,
   now: Date,
 ): Promise<void> {
-  const { fingerprint, isRepeat } = await claimId(tx, 'write_offs', author, input);
+  const { fingerprint, isRepeat } = await claimId(
+    tx,
+    'write_offs',
+    author,
+    input,
+  );
   if (isRepeat) return;
   const photoPath = input.photoPath || null;
   if (photoPath && !(await maySeeUpload(tx, author, photoPath))) {
-    throw new Refusal('photo_missing', 'The photo has not reached the server. Add it again, or send without it.');
+    throw new Refusal(
+      'photo_missing',
+      'The photo has not reached the server. Add it again, or send without it.',
+    );
   }
   const lines = await countLines(tx, input.lines);
   await tx.query(
@@ -44,7 +62,14 @@ export async function createWriteOff(
                              line_count, total_pieces, created_by, created_at)
      values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)`,
     [
-      ...[input.id, fingerprint, author.locationId, author.dcId, input.reason, input.note ?? ''],
+      ...[
+        input.id,
+        fingerprint,
+        author.locationId,
+        author.dcId,
+        input.reason,
+        input.note ?? '',
+      ],
       ...[photoPath, lines.length, totalPieces(lines), author.profileId, now],
     ],
   );
