@@ -90,6 +90,7 @@ export const draftEdits: WriteKind<DraftEdits> = {
     }),
   ],
   describe: ({ payload }, t) => ({
+    emblem: 'draft',
     title: t('ordering.waitingDraft', {
       line: t(`common.dcLines.${payload.channel}`),
       count: payload.edits.length,

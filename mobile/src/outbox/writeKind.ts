@@ -8,6 +8,7 @@ import type {
 } from '@outlet-link/domain';
 
 import type { Transaction } from '@/db/database';
+import type { documentEmblems } from '@/theme/symbols';
 
 export interface OutboxItem<Payload = unknown> {
   /** The order of sending. The clock has no say in it. */
@@ -56,6 +57,11 @@ export function step<Payload, E extends Endpoint>(
 export interface Description {
   title: string;
   contents: { label: string; value: string }[];
+  emblem?: keyof typeof documentEmblems;
+  /** Says why it failed better than the server's own sentence does. */
+  reason?: string;
+  /** Offered beside Retry and Delete: a screen that shows one document. */
+  link?: { label: string; route: string; id: string };
 }
 
 /** All that the queue knows of one kind of write. */
