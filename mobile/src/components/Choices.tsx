@@ -15,7 +15,7 @@ export interface ChoiceProps<Value> {
   label: string;
   options: readonly Option<Value>[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 /** One choice of many, on a line that scrolls sideways. */

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import {
   fontFamily,
   makeStyles,
+  radius,
   size,
   space,
   typography,
@@ -101,7 +102,7 @@ const useStyles = makeStyles(({ colors }) => ({
     minHeight: size.touch,
     paddingHorizontal: space.md,
     borderWidth: 0,
-    borderRadius: 8,
+    borderRadius: radius.card,
     backgroundColor: colors.field,
     color: colors.text,
     fontFamily,

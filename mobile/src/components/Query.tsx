@@ -1,7 +1,8 @@
 import { type ReactElement, useState } from 'react';
-import { RefreshControl, type RefreshControlProps } from 'react-native';
 import { useTranslation } from 'react-i18next';
+import type { RefreshControlProps } from 'react-native';
 
+import { PullToRefresh } from '@/platform/PullToRefresh';
 import { useTheme } from '@/theme';
 
 import { EmptyState, Loading } from './EmptyState';
@@ -76,7 +77,7 @@ export function usePullToRefresh(
   const [refreshing, setRefreshing] = useState(false);
   if (!query) return undefined;
   return (
-    <RefreshControl
+    <PullToRefresh
       refreshing={refreshing}
       tintColor={colors.muted}
       colors={[tones.accent.color]}
