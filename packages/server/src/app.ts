@@ -120,7 +120,6 @@ export async function buildApp(
 
   await app.register(helmet, {
     contentSecurityPolicy: { useDefaults: false, directives: contentPolicy },
-    crossOriginEmbedderPolicy: true,
     frameguard: { action: 'deny' },
   });
   await app.register(compress, {
