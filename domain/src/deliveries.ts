@@ -12,7 +12,7 @@ import {
   version,
 } from './fields';
 import { limits } from './limits';
-import { line, oneLinePerProduct, pieces } from './lines';
+import { type Line, line, oneLinePerProduct, pieces } from './lines';
 import { slot } from './schedule';
 import { deliveryStatus, palletStatuses, statusEvent } from './status';
 import { unit } from './units';
@@ -107,6 +107,32 @@ export const deliveryPlan = z
   })
   .refine(plan => !plan.orderId !== !plan.toId, 'Give either orderId or toId');
 export type DeliveryPlan = z.infer<typeof deliveryPlan>;
+
+/** A line of an order or transfer, with the pieces that no live delivery carries yet. */
+export type OpenLine = Line & { outstanding: number };
+
+type ProductPieces = Pick<Line, 'productId' | 'pieces'>;
+
+export function piecesByProduct(
+  lines: readonly ProductPieces[],
+): Map<string, number> {
+  const sums = new Map<string, number>();
+  for (const each of lines) {
+    sums.set(each.productId, (sums.get(each.productId) ?? 0) + each.pieces);
+  }
+  return sums;
+}
+
+export function openLines(
+  ordered: readonly Line[],
+  shipped: readonly ProductPieces[],
+): OpenLine[] {
+  const sums = piecesByProduct(shipped);
+  return ordered.map(each => ({
+    ...each,
+    outstanding: Math.max(0, each.pieces - (sums.get(each.productId) ?? 0)),
+  }));
+}
 
 export const deliveryMove = authored
   .extend({

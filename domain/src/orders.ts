@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { Product } from './catalogue';
-import { dcLine, locationName, type OrderChannel } from './chain';
+import { dcLine, locationName, type OrderChannel, orderChannel } from './chain';
 import { deliverySummary } from './deliveries';
 import { date, id, instant, pageQuery, version } from './fields';
 import { line, lineTotals, pieces } from './lines';
@@ -80,6 +80,17 @@ export const ordersQuery = pageQuery.extend({
   to: date.optional(),
 });
 export type OrdersQuery = z.infer<typeof ordersQuery>;
+
+/** A DC's work on an open order. It is planned once its last delivery is, unless that has failed. */
+export const orderStages = ['to_accept', 'to_plan', 'planned'] as const;
+export type OrderStage = (typeof orderStages)[number];
+
+/** Soonest window first, then by line and outlet. */
+export const incomingOrdersQuery = pageQuery.extend({
+  stage: z.enum(orderStages),
+  channel: orderChannel.optional(),
+});
+export type IncomingOrdersQuery = z.infer<typeof incomingOrdersQuery>;
 
 export function matchesOrdersQuery(
   summary: OrderSummary,

@@ -68,5 +68,7 @@ export type ReturnMove = z.infer<typeof returnMove>;
 /** Newest first. A driver sees only their DC's approved and collected returns. */
 export const returnsQuery = pageQuery.extend({
   status: returnStatus.optional(),
+  /** For a driver: only those of the outlets on today's round. */
+  only: z.literal('my_stops').optional(),
 });
 export type ReturnsQuery = z.infer<typeof returnsQuery>;

@@ -82,6 +82,23 @@ export const deliveryStatuses = [
 export const deliveryStatus = z.enum(deliveryStatuses);
 export type DeliveryStatus = z.infer<typeof deliveryStatus>;
 
+export type DeliveryTarget = Exclude<DeliveryStatus, 'planned'>;
+
+/** The statuses passed from one to another: none for a repeated or late move, null for one that is refused. */
+export const deliveryMoves: Record<
+  DeliveryStatus,
+  Record<DeliveryTarget, DeliveryTarget[] | null>
+> = {
+  planned: {
+    departed: ['departed'],
+    delivered: ['departed', 'delivered'],
+    failed: ['failed'],
+  },
+  departed: { departed: [], delivered: ['delivered'], failed: ['failed'] },
+  failed: { departed: [], delivered: ['delivered'], failed: [] },
+  delivered: { departed: [], delivered: [], failed: null },
+};
+
 export const palletStatuses = ['loaded', 'received', 'missing'] as const;
 
 export const transferStatuses = [

@@ -4,7 +4,13 @@ import { category, productsPage, productsQuery } from '../catalogue';
 import { orderChannel } from '../chain';
 import { draftEdit, editedDraft, submission } from '../drafts';
 import { pageOf, version } from '../fields';
-import { order, ordersQuery, orderSummary, usualItem } from '../orders';
+import {
+  incomingOrdersQuery,
+  order,
+  ordersQuery,
+  orderSummary,
+  usualItem,
+} from '../orders';
 import { schedule } from '../schedule';
 import { orderStatus } from '../status';
 import { byId, type Endpoint } from './endpoint';
@@ -93,6 +99,14 @@ export const orderingEndpoints = {
     path: '/orders',
     summary: 'Orders, newest first',
     query: ordersQuery,
+    reply: pageOf(orderSummary),
+  },
+  incomingOrders: {
+    method: 'GET',
+    path: '/orders/incoming',
+    summary:
+      "The open orders of the manager's DC at one stage, by window and line",
+    query: incomingOrdersQuery,
     reply: pageOf(orderSummary),
   },
   order: {

@@ -4,7 +4,7 @@ import { instant, text } from '@outlet-link/domain';
 
 import { Refusal } from './refusal';
 
-const defaultPageSize = 50;
+export const defaultPageSize = 50;
 
 export const writeCursor = (position: unknown[]): string =>
   Buffer.from(JSON.stringify(position)).toString('base64url');
@@ -23,6 +23,19 @@ export function readCursor<Position>(
       'cursor: Expected the "next" of an earlier page',
     );
   }
+}
+
+/** `rows` were read with one more than `size`, which tells whether a page follows. */
+export function pageOfRows<Row>(
+  rows: Row[],
+  size: number,
+  positionOf: (row: Row) => unknown[],
+): { items: Row[]; next: string | null } {
+  const last = rows.length > size ? rows[size - 1] : undefined;
+  return {
+    items: rows.slice(0, size),
+    next: last ? writeCursor(positionOf(last)) : null,
+  };
 }
 
 const listPosition = z.tuple([instant, text(100)]);
@@ -49,12 +62,6 @@ export function newestFirst({
     : ['9999-01-01T00:00:00Z', ''];
   return {
     values: [before, number, limit + 1],
-    pageOf(rows, at) {
-      const last = rows.length > limit ? rows[limit - 1] : undefined;
-      return {
-        items: rows.slice(0, limit),
-        next: last ? writeCursor([at(last), last.number]) : null,
-      };
-    },
+    pageOf: (rows, at) => pageOfRows(rows, limit, row => [at(row), row.number]),
   };
 }

@@ -1,7 +1,8 @@
-import type {
-  DeliveryMove,
-  DeliveryStatus,
-  DeliverySummary,
+import {
+  type DeliveryMove,
+  deliveryMoves,
+  type DeliveryStatus,
+  type DeliverySummary,
 } from '@outlet-link/domain';
 
 import type { Db } from '../../db/database';
@@ -11,23 +12,6 @@ import { type Actor, recordEvents } from '../events/events';
 import { findDelivery } from './access';
 import { readDeliverySummary } from './read';
 import { lockSource, settleSource, type Source } from './sources';
-
-type Target = DeliveryMove['status'];
-
-/** The statuses passed from one to another: none for a repeated or late move, null for one that is refused. */
-const passedOnTheWay: Record<
-  DeliveryStatus,
-  Record<Target, Target[] | null>
-> = {
-  planned: {
-    departed: ['departed'],
-    delivered: ['departed', 'delivered'],
-    failed: ['failed'],
-  },
-  departed: { departed: [], delivered: ['delivered'], failed: ['failed'] },
-  failed: { departed: [], delivered: ['delivered'], failed: [] },
-  delivered: { departed: [], delivered: [], failed: null },
-};
 
 export const deliveryIsVoid = ({ number }: DeliverySummary): Refusal =>
   new Refusal(
@@ -43,7 +27,7 @@ export async function setDeliveryStatus(
   actor: Actor,
   { at, now }: { at: Date; now: Date },
 ): Promise<boolean> {
-  const passed = passedOnTheWay[delivery.status][status];
+  const passed = deliveryMoves[delivery.status][status];
   if (!passed) {
     throw new Refusal(
       'invalid_status',

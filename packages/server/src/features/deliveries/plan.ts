@@ -1,4 +1,8 @@
-import type { DeliveryPlan } from '@outlet-link/domain';
+import {
+  type DeliveryPlan,
+  type OpenLine,
+  openLines,
+} from '@outlet-link/domain';
 
 import { type Db, only } from '../../db/database';
 import { type Caller, isInScope, scopeOf } from '../../http/callers';
@@ -7,7 +11,7 @@ import { recordEvents } from '../events/events';
 import { insertLines, linesOf } from '../lines/lines';
 import { checkPalletCodes, claimCodes, mintLabels } from './codes';
 import { voidDeliveries } from './moves';
-import { type OpenLine, shipmentOf } from './shipment';
+import { shipmentOf } from './shipment';
 import { lockSource, settleSource, type Source } from './sources';
 
 /** The active drivers whom a caller may assign: for a manager, those of their own DC. */
@@ -39,12 +43,7 @@ async function openLinesOf(tx: Db, source: Source): Promise<OpenLine[]> {
      where d.${source.column} = $1 and not d.voided group by l.product_id`,
     [source.id],
   );
-  const shipped = new Map(rows.map(row => [row.productId, row.pieces]));
-  const lines = await linesOf(tx, source.kind, source.id);
-  return lines.map(line => ({
-    ...line,
-    outstanding: Math.max(0, line.pieces - (shipped.get(line.productId) ?? 0)),
-  }));
+  return openLines(await linesOf(tx, source.kind, source.id), rows);
 }
 
 /** The stop that the driver already makes at this outlet in this window, or else a new last one. */

@@ -3,15 +3,13 @@ import {
   type DeliveryLine,
   type DeliveryPlan,
   formatCount,
-  type Line,
+  type OpenLine,
   type Pallet,
+  piecesByProduct,
   piecesOf,
 } from '@outlet-link/domain';
 
 import { Refusal } from '../../http/refusal';
-
-/** A line of the order or transfer, with the pieces that no live delivery carries yet. */
-export type OpenLine = Line & { outstanding: number };
 
 type Contents = NonNullable<Pallet['lines']>;
 
@@ -19,14 +17,6 @@ export interface Shipment {
   lines: DeliveryLine[];
   /** For each pallet of the plan. */
   contents: (Contents | null)[];
-}
-
-function piecesByProduct(contents: Contents) {
-  const sums = new Map<string, number>();
-  for (const { productId, pieces } of contents) {
-    sums.set(productId, (sums.get(productId) ?? 0) + pieces);
-  }
-  return sums;
 }
 
 /** Works out what a plan ships and what is on each pallet, by the pack sizes that were ordered. */

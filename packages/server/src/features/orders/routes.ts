@@ -4,6 +4,7 @@ import type { Db } from '../../db/database';
 import { type Feature, route } from '../../http/route';
 import { acceptDueOrders, changeStatus, discardDraft } from './decisions';
 import { draftsOf, editDraft } from './drafts';
+import { incomingOrders } from './incoming';
 import { listOrders, usualItemsOf } from './lists';
 import { readOrder, rereadOrder } from './read';
 import { submitOrder } from './submit';
@@ -78,6 +79,10 @@ export const orders: Feature = {
     route(api.orders, {
       access: bothSides,
       handle: ({ db, caller, query }) => listOrders(db, caller, query),
+    }),
+    route(api.incomingOrders, {
+      access: ['dc_manager'],
+      handle: ({ db, caller, query }) => incomingOrders(db, caller, query),
     }),
     route(api.order, {
       access: bothSides,

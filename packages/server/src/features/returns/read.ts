@@ -10,6 +10,7 @@ import { type Caller, isInScope } from '../../http/callers';
 import { listDocuments, scopeFilters } from '../../http/documents';
 import { notFound } from '../../http/refusal';
 import { locationName } from '../chain/references';
+import { driversDeliveries } from '../deliveries/lists';
 import { eventsOf } from '../events/events';
 import { linesOf } from '../lines/lines';
 
@@ -59,16 +60,22 @@ export async function findReturn(
   return found;
 }
 
-export function listReturns(
+export async function listReturns(
   db: Db,
   caller: Caller,
   query: ReturnsQuery,
+  now: Date,
 ): Promise<{ items: ReturnSummary[]; next: string | null }> {
+  const round =
+    query.only && caller.kind === 'driver'
+      ? await driversDeliveries(db, caller, now)
+      : undefined;
   return listDocuments(
     db,
     { select: selectReturns(), alias: 'r' },
     {
       ...scopeFilters(caller, 'r'),
+      'r.location_id = any(?)': round?.map(stop => stop.locationId),
       'r.status = ?': query.status,
       'r.status = any(?)': caller.kind === 'driver' ? onDriversList : null,
     },

@@ -35,7 +35,8 @@ export const returns: Feature = {
     }),
     route(api.returns, {
       access: readers,
-      handle: ({ db, caller, query }) => listReturns(db, caller, query),
+      handle: ({ db, caller, query, now }) =>
+        listReturns(db, caller, query, now),
     }),
     route(api.return, {
       access: readers,
