@@ -3,23 +3,29 @@ import { fileURLToPath } from 'node:url';
 
 import {
   type DemoGuide,
-  demoGuide,
+  keepDemoCurrent,
   seedDemo,
   startServer,
 } from '@outlet-link/server';
 import { readSettings } from '@outlet-link/server/settings';
 
-import { aligned } from './terminal';
+import { aligned, counted } from './terminal';
 
 const webDir = fileURLToPath(new URL('../../../mobile/dist', import.meta.url));
 
-function describeDemo({ password, accounts }: DemoGuide) {
-  return [
-    '',
-    `Demo accounts. The password of each is ${password}`,
-    ...aligned(accounts.map(({ email, about }) => ['', email, about])),
-  ];
-}
+const describeDemo = (guide: DemoGuide) => [
+  '',
+  `Demo accounts. The password of each is ${guide.password}`,
+  ...aligned(guide.accounts.map(({ email, about }) => ['', email, about])),
+  '',
+  "Today's deliveries to Riverside Market. Under Receiving, type a code,",
+  `or scan the labels in ${guide.labelFolder}`,
+  ...aligned(
+    guide.deliveries.map(({ code, slot, palletCount, number }) => [
+      ...['', code, slot, counted(palletCount, 'pallet'), `${number}.pdf`],
+    ]),
+  ),
+];
 
 export async function serve(demo: boolean): Promise<void> {
   // A line for each request would scroll the demo's accounts out of sight.
@@ -27,18 +33,32 @@ export async function serve(demo: boolean): Promise<void> {
   const hasApp = existsSync(webDir);
   const server = await startServer(readSettings(env, { demo }), {
     webDir: hasApp ? webDir : undefined,
-    seedDemo,
+    seedDemo(services) {
+      console.log('Setting up the demo chain…');
+      return seedDemo(services);
+    },
   });
+
+  const address = hasApp
+    ? `Outlet Link is at ${server.url}/app/`
+    : `Outlet Link's API is at ${server.url}. The app is not built: run \`npm run build\``;
+  const keeping = demo
+    ? keepDemoCurrent(server.services, guide =>
+        console.log([address, ...describeDemo(guide)].join('\n')),
+      )
+    : undefined;
+  async function stop() {
+    await keeping?.then(
+      stopKeeping => stopKeeping(),
+      () => {},
+    );
+    await server.close();
+  }
 
   // Not `once`: under npm, Ctrl-C arrives twice, from the terminal and from npm.
   for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.on(signal, () => void server.close().then(() => process.exit()));
+    process.on(signal, () => void stop().then(() => process.exit()));
   }
-  const lines = [
-    hasApp
-      ? `Outlet Link is at ${server.url}/app/`
-      : `Outlet Link's API is at ${server.url}. The app is not built: run \`npm run build\``,
-    ...(demo ? describeDemo(await demoGuide(server.services)) : []),
-  ];
-  console.log(lines.join('\n'));
+  if (!keeping) return console.log(address);
+  await keeping.catch(error => stop().then(() => Promise.reject(error)));
 }

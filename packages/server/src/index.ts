@@ -1,4 +1,5 @@
-export { type DemoGuide, demoGuide } from './features/demo/guide';
+export type { DemoGuide } from './features/demo/guide';
+export { keepDemoCurrent } from './features/demo/keepCurrent';
 export { seedDemo } from './features/demo/seed';
 export { readSettings, type Settings } from './settings';
 export { type RunningServer, startServer } from './start';
