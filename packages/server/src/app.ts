@@ -2,13 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import compress from '@fastify/compress';
 import etag from '@fastify/etag';
-import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import Fastify, { type FastifyInstance, LogController } from 'fastify';
 import {
   jsonSchemaTransform,
   validatorCompiler,
 } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 
 import { headerNames, limits } from '@outlet-link/domain';
 
@@ -46,6 +46,11 @@ const contentPolicy = {
   formAction: ["'self'"],
   frameAncestors: ["'none'"],
 };
+
+const setSecurityHeaders = helmet({
+  contentSecurityPolicy: { useDefaults: false, directives: contentPolicy },
+  xFrameOptions: { action: 'deny' },
+});
 
 async function describeRoutes(app: FastifyInstance) {
   await app.register(swagger, {
@@ -114,14 +119,10 @@ export async function buildApp(
     request.arrivedAt = clock();
     reply.header(headerNames.serverTime, request.arrivedAt.toISOString());
     reply.header('cache-control', 'no-store');
-    done();
+    setSecurityHeaders(request.raw, reply.raw, () => done());
   });
   logRequests(app);
 
-  await app.register(helmet, {
-    contentSecurityPolicy: { useDefaults: false, directives: contentPolicy },
-    frameguard: { action: 'deny' },
-  });
   await app.register(compress, {
     encodings: ['gzip'],
     globalDecompression: false,

@@ -12,6 +12,11 @@ export interface Db {
     values?: unknown[],
     options?: { prepare: boolean },
   ): Promise<Row[]>;
+  /**
+   * A statement whose result is not needed. In a transaction it need not be
+   * waited for: it travels with the next one, and if it fails, so does the transaction.
+   */
+  send(text: string, values: unknown[]): Promise<void>;
   /** Drizzle's query builder on the same connection. */
   readonly orm: PgRemoteDatabase;
   /** Commits unless `work` throws. Inside a transaction, joins it. */
@@ -41,7 +46,10 @@ export const valueParsers: Record<number, (text: string) => unknown> = {
 export const camelCase = (name: string): string =>
   name.replace(/_(.)/g, (_, letter: string) => letter.toUpperCase());
 
-export function createDb(run: Run, begin?: Db['transaction']): Db {
+export function createDb(
+  run: Run,
+  own: Partial<Pick<Db, 'send' | 'transaction'>> = {},
+): Db {
   let orm: PgRemoteDatabase | undefined;
   const db: Db = {
     async query<Row>(
@@ -62,9 +70,12 @@ export function createDb(run: Run, begin?: Db['transaction']): Db {
         casing: 'snake_case',
       }));
     },
-    transaction: begin ?? (work => work(db)),
+    async send(text, values) {
+      await run(text, values, true);
+    },
+    transaction: work => work(db),
   };
-  return db;
+  return Object.assign(db, own);
 }
 
 /** The row of a statement that always gives exactly one. */

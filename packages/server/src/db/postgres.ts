@@ -1,9 +1,15 @@
 import pg from 'pg';
 
-import { createDb, type Database, type Run, valueParsers } from './database';
+import {
+  createDb,
+  type Database,
+  type Db,
+  type Run,
+  valueParsers,
+} from './database';
 import { DatabaseUnavailable, sqlFailure } from './errors';
 
-const poolSize = 10;
+const poolSize = 20;
 const maxPreparedStatements = 500;
 const statementNames = new Map<string, string>();
 
@@ -29,17 +35,55 @@ function unavailable(cause: unknown) {
   return new DatabaseUnavailable(message || code, { cause });
 }
 
-const runOn =
-  (client: pg.PoolClient): Run =>
-  (text, values, prepare) =>
-    client
-      .query({
-        name: prepare ? statementName(text) : undefined,
-        text,
-        values,
-        rowMode: 'array',
-      })
-      .catch(error => Promise.reject(asUnavailable(error)));
+/** Statements issued together leave in one packet, which costs far less than one each. */
+function holdUntilNextTick({ connection: { stream } }: pg.PoolClient) {
+  if (stream.writableCorked > 0) return;
+  stream.cork();
+  process.nextTick(() => stream.uncork());
+}
+
+function run(
+  client: pg.PoolClient,
+  ...[text, values, prepare]: Parameters<Run>
+) {
+  holdUntilNextTick(client);
+  const name = prepare ? statementName(text) : undefined;
+  return client
+    .query({ name, text, values, rowMode: 'array' })
+    .catch(error => Promise.reject(asUnavailable(error)));
+}
+
+async function inTransaction<Result>(
+  client: pg.PoolClient,
+  work: (tx: Db) => Promise<Result>,
+) {
+  // Once a statement fails, the ones behind it only report that it did.
+  let firstFailure: unknown;
+  let isOpen = true;
+  const runInside: Run = (...statement) =>
+    isOpen
+      ? run(client, ...statement).catch(error =>
+          Promise.reject((firstFailure ??= error)),
+        )
+      : Promise.reject(new Error('The transaction has ended'));
+  const send: Db['send'] = async (text, values) => {
+    runInside(text, values, true).catch(() => {});
+  };
+
+  await send('begin', []);
+  let result: Result;
+  try {
+    result = await work(createDb(runInside, { send }));
+  } catch (error) {
+    isOpen = false;
+    await run(client, 'rollback', [], false);
+    throw error;
+  }
+  isOpen = false;
+  const { command } = await run(client, 'commit', [], false);
+  if (command !== 'COMMIT' || firstFailure) throw firstFailure;
+  return result;
+}
 
 export function connectPostgres(connectionString: string): Database {
   const types = new pg.TypeOverrides();
@@ -53,6 +97,7 @@ export function connectPostgres(connectionString: string): Database {
     connectionTimeoutMillis: 10_000,
     idleTimeoutMillis: 60_000,
     keepAlive: true,
+    pipeline: true,
     application_name: 'outlet-link',
     // Compiling a plan costs more than any of our queries takes to run.
     options: '-c jit=off -c timezone=UTC -c datestyle=ISO',
@@ -62,13 +107,15 @@ export function connectPostgres(connectionString: string): Database {
   pool.on('error', () => {});
   pool.on('connect', client => client.on('error', () => {}));
 
-  async function withConnection<Result>(work: (run: Run) => Promise<Result>) {
+  async function withConnection<Result>(
+    work: (client: pg.PoolClient) => Promise<Result>,
+  ) {
     const client = await pool
       .connect()
       .catch(error => Promise.reject(unavailable(error)));
     let broken = false;
     try {
-      return await work(runOn(client));
+      return await work(client);
     } catch (error) {
       broken = error instanceof DatabaseUnavailable;
       throw error;
@@ -78,19 +125,11 @@ export function connectPostgres(connectionString: string): Database {
   }
 
   const db = createDb(
-    (...statement) => withConnection(run => run(...statement)),
-    work =>
-      withConnection(async run => {
-        await run('begin', [], false);
-        try {
-          const result = await work(createDb(run));
-          await run('commit', [], false);
-          return result;
-        } catch (error) {
-          await run('rollback', [], false);
-          throw error;
-        }
-      }),
+    (...statement) => withConnection(client => run(client, ...statement)),
+    {
+      transaction: work =>
+        withConnection(client => inTransaction(client, work)),
+    },
   );
   return Object.assign(db, { close: () => pool.end() });
 }

@@ -1,13 +1,13 @@
 import { createHash } from 'node:crypto';
 
-import { type Db, only } from '../db/database';
+import type { Db } from '../db/database';
 import { day, earlier } from '../time';
 import { Refusal } from './refusal';
 
 const keptFor = 120 * day;
 const maxKeyLength = 255;
 
-export interface Write {
+interface Write {
   owner: string;
   key: string;
   /** The method and URL. */
@@ -23,15 +23,23 @@ const shortHash = (prefix: string, content: string | Uint8Array) =>
     .digest('hex')
     .slice(0, 32);
 
-export type Claim =
-  | { isFirst: true; keep(outcome: unknown): Promise<unknown> }
-  | { isFirst: false; outcome: unknown };
+interface Steps<Result> {
+  perform(tx: Db): Promise<Result>;
+  /** What to store of the first result, and how to answer a replay from it. */
+  keep(result: Result): unknown;
+  restore(kept: unknown): Promise<Result>;
+}
 
 /**
- * Takes the key in the write's own transaction. A twin request waits here for
- * the first to commit, and a refusal rolls the claim back with all the rest.
+ * Commits a write together with its key. Replays are rare, so the key is not
+ * looked up first: a replay is tried like any write, fails by its rules or on
+ * the key's row, is rolled back, and only then gets the first answer.
  */
-export async function claimKey(tx: Db, write: Write): Promise<Claim> {
+export async function writeOnce<Result>(
+  db: Db,
+  write: Write,
+  { perform, keep, restore }: Steps<Result>,
+): Promise<Result> {
   if (write.key.length > maxKeyLength) {
     throw new Refusal(
       'invalid_request',
@@ -40,32 +48,27 @@ export async function claimKey(tx: Db, write: Write): Promise<Claim> {
   }
   const id = shortHash(write.owner, write.key);
   const requestHash = shortHash(write.target, write.body);
-  const claimed = await tx.query(
-    `insert into idempotent_writes (id, request_hash, created_at) values ($1, $2, $3)
-     on conflict do nothing returning true`,
-    [id, requestHash, write.at],
-  );
-  if (claimed.length > 0) {
-    return {
-      isFirst: true,
-      keep: outcome =>
-        tx.query('update idempotent_writes set outcome = $2 where id = $1', [
-          id,
-          JSON.stringify(outcome ?? null),
-        ]),
-    };
-  }
-  const { isSame, outcome } = only(
-    await tx.query<{ isSame: boolean; outcome: unknown }>(
+  try {
+    return await db.transaction(async tx => {
+      const result = await perform(tx);
+      await tx.send(
+        'insert into idempotent_writes (id, request_hash, outcome, created_at) values ($1, $2, $3, $4)',
+        [id, requestHash, JSON.stringify(keep(result) ?? null), write.at],
+      );
+      return result;
+    });
+  } catch (error) {
+    const [first] = await db.query<{ isSame: boolean; outcome: unknown }>(
       'select request_hash = $2 as is_same, outcome from idempotent_writes where id = $1',
       [id, requestHash],
-    ),
-  );
-  if (isSame) return { isFirst: false, outcome };
-  throw new Refusal(
-    'idempotency_key_reused',
-    'This Idempotency-Key was already used for a different request.',
-  );
+    );
+    if (!first) throw error;
+    if (first.isSame) return restore(first.outcome);
+    throw new Refusal(
+      'idempotency_key_reused',
+      'This Idempotency-Key was already used for a different request.',
+    );
+  }
 }
 
 export async function forgetOldWrites(db: Db, now: Date): Promise<void> {

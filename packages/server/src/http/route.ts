@@ -11,7 +11,7 @@ import {
   type CallerKind,
   checkAuthor,
 } from './callers';
-import { claimKey } from './idempotency';
+import { writeOnce } from './idempotency';
 
 type Parsed<E, Part extends string> =
   E extends Record<Part, z.ZodType> ? z.output<E[Part]> : undefined;
@@ -50,6 +50,7 @@ interface Definition<
   access: A;
   /** Reads a body that is not JSON, before the transaction opens. Its bytes stand for the body. */
   upload?(context: Context<E, A>): Promise<U>;
+  /** A write may be run and rolled back, so it must change nothing outside the database. */
   handle(context: Context<E, A> & { upload: U }): Promise<Result<E>>;
   /**
    * A write runs in one transaction with its Idempotency-Key, and by default its
@@ -100,26 +101,24 @@ export function route<
       return handle({ ...context, upload });
     }
 
-    return services.db.transaction(async db => {
-      const key = request.headers[headerNames.idempotencyKey];
-      const claim = key
-        ? await claimKey(db, {
-            owner: caller.profileId ?? caller.kind,
-            key: String(key),
-            target: `${request.method} ${request.url}`,
-            body: receive ? upload.bytes : request.bodyText,
-            at: now,
-          })
-        : undefined;
-      if (claim && !claim.isFirst) {
-        return replay
-          ? replay.restore(claim.outcome as Kept, { ...context, db })
-          : claim.outcome;
-      }
+    const perform = (db: Db) => {
       checkAuthor(caller, body ?? query);
-      const result = await handle({ ...context, db, upload });
-      await claim?.keep(replay ? replay.keep(result) : result);
-      return result;
+      return handle({ ...context, db, upload });
+    };
+    const key = request.headers[headerNames.idempotencyKey];
+    if (!key) return services.db.transaction(perform);
+    const write = {
+      owner: caller.profileId ?? caller.kind,
+      key: String(key),
+      target: `${request.method} ${request.url}`,
+      body: receive ? upload.bytes : request.bodyText,
+      at: now,
+    };
+    return writeOnce(services.db, write, {
+      perform,
+      keep: result => (replay ? replay.keep(result) : result),
+      restore: async kept =>
+        replay ? replay.restore(kept as Kept, context) : (kept as Result<E>),
     });
   };
   return { endpoint, access, answer };

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type { StatusEvent } from '@outlet-link/domain';
 
 import { columnsOf, type Db } from '../../db/database';
@@ -14,27 +16,35 @@ export interface StatusChange {
   note?: string | null;
 }
 
-const eventColumns = 'id, doc_type, doc_id, status, at, by, by_name, note';
-
-export function recordEvents(
+export async function recordEvents(
   db: Db,
   docType: 'order' | 'delivery' | 'receipt' | 'return' | 'transfer',
   changes: readonly StatusChange[],
   actor: Actor,
   at: Date,
 ): Promise<StatusEvent[]> {
-  return db.query<StatusEvent>(
-    `insert into status_events (doc_type, at, by, by_name, doc_id, status, note)
-     select $1, $2, $3, $4, * from unnest($5::uuid[], $6::text[], $7::text[])
-     returning ${eventColumns}`,
+  const events = changes.map(({ docId, status, note = null }) => ({
+    id: randomUUID(),
+    docType,
+    docId,
+    status,
+    at: at.toISOString(),
+    by: actor.profileId,
+    byName: actor.name,
+    note,
+  }));
+  await db.send(
+    `insert into status_events (doc_type, at, by, by_name, id, doc_id, status, note)
+     select $1, $2, $3, $4, * from unnest($5::uuid[], $6::uuid[], $7::text[], $8::text[])`,
     [
       docType,
       at,
       actor.profileId,
       actor.name,
-      ...columnsOf(changes, 'docId', 'status', 'note'),
+      ...columnsOf(events, 'id', 'docId', 'status', 'note'),
     ],
   );
+  return events;
 }
 
 /** Oldest first. The type matters, since phones choose some documents' ids. */
@@ -44,7 +54,7 @@ export function eventsOf(
   docId: string,
 ): Promise<StatusEvent[]> {
   return db.query<StatusEvent>(
-    `select ${eventColumns} from status_events
+    `select id, doc_type, doc_id, status, at, by, by_name, note from status_events
      where doc_id = $1 and doc_type = $2 order by position`,
     [docId, docType],
   );

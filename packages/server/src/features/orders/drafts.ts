@@ -13,16 +13,13 @@ import { columnsOf, type Db, only } from '../../db/database';
 import type { Person } from '../../http/callers';
 import { Refusal } from '../../http/refusal';
 import { lookUpProducts } from '../catalogue/lookup';
-import { draftSupplyOf } from '../schedule/supply';
 import { type Lateness, type Merge, mergeChanges } from './mergeChanges';
 import {
-  describeLines,
+  assemble,
+  detailOf,
   headerColumns,
   type OrderHeader,
-  readDraft,
   storedLinesOf,
-  summaryOf,
-  withSupplier,
 } from './read';
 
 /**
@@ -106,7 +103,7 @@ async function saveMerge(
   };
   // Positions only have to rise, so each version of a draft has a range of its own.
   const firstPosition = draft.version * limits.linesPerDocument;
-  await tx.query(
+  await tx.send(
     `with header as (
        update orders set version = $2, line_count = $3, total_pieces = $4, updated_at = $5 where id = $1
      ), removed as (
@@ -156,10 +153,7 @@ export async function editDraft(
   edit: DraftEdit,
   now: Date,
 ): Promise<ReplyOf<typeof api.editDraft>> {
-  const [draft, supplied] = await Promise.all([
-    openDraft(tx, author, channel, now),
-    draftSupplyOf(tx, author.locationId, channel),
-  ]);
+  const draft = await openDraft(tx, author, channel, now);
   const [stored, late] = await Promise.all([
     draft.lineCount > 0 ? storedLinesOf(tx, draft.id) : [],
     latenessOf(tx, draft, channel, edit),
@@ -179,11 +173,8 @@ export async function editDraft(
   }
   const hasChanged = merge.written.length + merge.removedIds.length > 0;
   return {
-    ...withSupplier(summaryOf(draft), supplied),
+    ...assemble(draft, merge.lines, products),
     ...(hasChanged && (await saveMerge(tx, draft, merge, author, now))),
-    lines: describeLines(merge.lines, products, supplied.takes),
-    events: [],
-    deliveries: [],
     notices: merge.notices,
   };
 }
@@ -194,8 +185,5 @@ export async function draftsOf(db: Db, locationId: string): Promise<Order[]> {
      where location_id = $1 and status = 'draft' order by created_at desc, number desc`,
     [locationId],
   );
-  const drafts = [];
-  for (const header of headers)
-    drafts.push((await readDraft(db, header)).draft);
-  return drafts;
+  return Promise.all(headers.map(header => detailOf(db, header)));
 }

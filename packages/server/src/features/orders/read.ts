@@ -17,7 +17,7 @@ import {
 } from '../catalogue/lookup';
 import { deliveriesOf } from '../deliveries/read';
 import { eventsOf } from '../events/events';
-import { type DraftSupply, draftSupplyOf } from '../schedule/supply';
+import { suppliesSql, type Supply } from '../schedule/supply';
 
 /** An OrderSummary from `orders o`. */
 export const summaryColumns = `o.id, o.number, o.version, o.type, o.dc_line, o.status, o.location_id,
@@ -27,12 +27,14 @@ export const summaryColumns = `o.id, o.number, o.version, o.type, o.dc_line, o.s
   o.delivery_date, o.delivery_slot, o.cutoff_at, o.line_count, o.total_pieces,
   o.created_by, o.created_at, o.submitted_at, o.updated_at`;
 
-export const headerColumns = `${summaryColumns}, o.reviewed_version, ${catalogueStamp} as stamp`;
+export const headerColumns = `${summaryColumns}, o.reviewed_version, ${catalogueStamp} as stamp,
+  case o.status when 'draft' then ${suppliesSql('o.location_id', 'o.channel')} end as supplies`;
 
-/** An order's own row, with the catalogue's stamp at the time of reading. */
+/** An order's own row, with what it takes to check a draft at the time of reading. */
 export type OrderHeader = OrderSummary & {
   reviewedVersion: number | null;
   stamp: string;
+  supplies: Supply[] | null;
 };
 
 export type StoredLine = Omit<OrderLine, 'sku' | 'name' | 'fault'>;
@@ -71,7 +73,7 @@ export const storedLinesOf = (db: Db, orderId: string): Promise<StoredLine[]> =>
   );
 
 /** Adds each product's name and, given the lines that a draft takes, its fault. */
-export function describeLines(
+function describeLines(
   lines: Iterable<StoredLine>,
   products: ReadonlyMap<string, ProductFacts>,
   takes?: OrderChannel[],
@@ -95,48 +97,42 @@ export function describeLines(
   });
 }
 
-export const summaryOf = ({
-  reviewedVersion,
-  stamp,
-  ...summary
-}: OrderHeader): OrderSummary => summary;
+export const draftSupplyOf = (header: OrderHeader): Supply | undefined =>
+  header.supplies?.find(({ channel }) => channel === channelOf(header));
 
-/** A draft shows the DC that would supply it if it were submitted now. */
-export const withSupplier = (
-  draft: OrderSummary,
-  { supply }: DraftSupply,
-): OrderSummary => ({
-  ...draft,
-  dcId: supply?.dcId ?? null,
-  dcName: supply?.dcName ?? null,
-});
-
-async function linesOf(db: Db, header: OrderHeader, takes?: OrderChannel[]) {
-  const lines = await storedLinesOf(db, header.id);
-  const ids = lines.map(line => line.productId);
-  return describeLines(
-    lines,
-    await lookUpProducts(db, header.stamp, ids),
-    takes,
-  );
+/** The lines whose products a draft may hold: its own, or for Van Sales all of the home DC's. */
+function linesTakenBy(draft: OrderHeader) {
+  const dcId = draftSupplyOf(draft)?.dcId;
+  const fromSameDc = (draft.supplies ?? []).filter(each => each.dcId === dcId);
+  return [channelOf(draft), ...fromSameDc.map(each => each.channel)];
 }
 
-export async function readDraft(
-  db: Db,
+/** An order without its events and deliveries, of which a draft has none. */
+export function assemble(
   header: OrderHeader,
-): Promise<{ draft: Order } & DraftSupply> {
-  const supplied = await draftSupplyOf(
-    db,
-    header.locationId,
-    channelOf(header),
-  );
-  const draft = {
-    ...withSupplier(summaryOf(header), supplied),
-    lines: await linesOf(db, header, supplied.takes),
+  lines: StoredLine[],
+  products: ReadonlyMap<string, ProductFacts>,
+): Order {
+  const { reviewedVersion, stamp, supplies, ...summary } = header;
+  const supply = draftSupplyOf(header);
+  const takes = header.status === 'draft' ? linesTakenBy(header) : undefined;
+  return {
+    ...summary,
+    // A draft shows the DC that would supply it if it were submitted now.
+    ...(supply && { dcId: supply.dcId, dcName: supply.dcName }),
+    lines: describeLines(lines, products, takes),
     events: [],
     deliveries: [],
   };
-  return { draft, ...supplied };
+}
+
+export async function withLines(
+  db: Db,
+  header: OrderHeader,
+  lines: StoredLine[],
+): Promise<Order> {
+  const ids = lines.map(line => line.productId);
+  return assemble(header, lines, await lookUpProducts(db, header.stamp, ids));
 }
 
 /**
@@ -157,10 +153,10 @@ export async function rereadOrder(db: Db, id: string): Promise<Order> {
 }
 
 export async function detailOf(db: Db, header: OrderHeader): Promise<Order> {
-  if (header.status === 'draft') return (await readDraft(db, header)).draft;
+  const order = await withLines(db, header, await storedLinesOf(db, header.id));
+  if (header.status === 'draft') return order;
   return {
-    ...summaryOf(header),
-    lines: await linesOf(db, header),
+    ...order,
     events: await eventsOf(db, 'order', header.id),
     // Planning a delivery accepts the order, so a submitted one has none.
     deliveries:

@@ -5,7 +5,14 @@ import type { Person } from '../../http/callers';
 import { Refusal } from '../../http/refusal';
 import { recordEvents } from '../events/events';
 import { windowAt } from '../schedule/windows';
-import { detailOf, findOrder, type OrderHeader, readDraft } from './read';
+import {
+  detailOf,
+  draftSupplyOf,
+  findOrder,
+  type OrderHeader,
+  storedLinesOf,
+  withLines,
+} from './read';
 
 const skusNamed = 5;
 
@@ -48,7 +55,11 @@ export async function submitOrder(
   reviewed: Submission,
   now: Date,
 ): Promise<Order> {
-  const header = await findOrder(tx, caller, id, { lock: true });
+  // Statements run in the order given, so the lines are read under the lock.
+  const [header, lines] = await Promise.all([
+    findOrder(tx, caller, id, { lock: true }),
+    storedLinesOf(tx, id),
+  ]);
   // A repeat is recognised first, so that it succeeds after the cut-off too.
   if (
     header.reviewedVersion === reviewed.version &&
@@ -60,7 +71,8 @@ export async function submitOrder(
     throw draftChanged(header);
   }
 
-  const { draft, supply } = await readDraft(tx, header);
+  const draft = await withLines(tx, header, lines);
+  const supply = draftSupplyOf(header);
   if (!supply) {
     throw new Refusal(
       'line_not_supplied',
@@ -81,23 +93,27 @@ export async function submitOrder(
   }
 
   const status = 'submitted';
-  const [, events] = await Promise.all([
-    tx.query(
-      `update orders set status = 'submitted', reviewed_version = version, version = version + 1,
+  await tx.send(
+    `update orders set status = 'submitted', reviewed_version = version, version = version + 1,
          dc_id = $2, delivery_date = $3, delivery_slot = $4, cutoff_at = $5,
          submitted_at = $6, updated_at = $6
        where id = $1`,
-      [
-        id,
-        supply.dcId,
-        window.deliveryDate,
-        window.deliverySlot,
-        window.cutoffAt,
-        now,
-      ],
-    ),
-    recordEvents(tx, 'order', [{ docId: id, status }], caller, now),
-  ]);
+    [
+      id,
+      supply.dcId,
+      window.deliveryDate,
+      window.deliverySlot,
+      window.cutoffAt,
+      now,
+    ],
+  );
+  const events = await recordEvents(
+    tx,
+    'order',
+    [{ docId: id, status }],
+    caller,
+    now,
+  );
   return {
     ...draft,
     ...window,
