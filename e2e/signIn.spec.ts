@@ -1,11 +1,22 @@
 import { api } from '@outlet-link/domain';
 
-import { expect, expectAccessible, openFromMenu, shown, submitSignIn, test } from './support/test';
+import {
+  expect,
+  expectAccessible,
+  openFromMenu,
+  shown,
+  submitSignIn,
+  test,
+} from './support/test';
 
 const inactive = 'Account not active – contact your administrator';
 const riverside = 'riverside@example.com';
 
-test('each reason for not getting in has its own message', async ({ page, context, server }) => {
+test('each reason for not getting in has its own message', async ({
+  page,
+  context,
+  server,
+}) => {
   await page.goto(server.url);
   await page.getByRole('button', { name: 'Sign in' }).click();
   await expect(shown(page, 'Enter an email address')).toBeVisible();
@@ -24,7 +35,11 @@ test('each reason for not getting in has its own message', async ({ page, contex
   await context.setOffline(false);
 
   const guess = { body: { email: 'hill@example.com', password: 'a guess' } };
-  await expect.poll(async () => (await server.anonymous.send(api.login, guess)).status, { intervals: [0] }).toBe(429);
+  await expect
+    .poll(async () => (await server.anonymous.send(api.login, guess)).status, {
+      intervals: [0],
+    })
+    .toBe(429);
   await submitSignIn(page, 'hill@example.com', 'another guess');
   await expect(shown(page, /Too many tries\. Wait \d+ min/)).toBeVisible();
 
@@ -36,10 +51,15 @@ test('each reason for not getting in has its own message', async ({ page, contex
 
   await submitSignIn(page, ' Riverside@Example.com ', server.password);
   await page.getByRole('button', { name: 'Menu' }).click();
-  await expect(page.getByRole('navigation')).toContainText('Riverside BuyerRiverside Market');
+  await expect(page.getByRole('navigation')).toContainText(
+    'Riverside BuyerRiverside Market',
+  );
 });
 
-test('a password is changed, and signing out leaves nothing that works', async ({ phoneOf, server }) => {
+test('a password is changed, and signing out leaves nothing that works', async ({
+  phoneOf,
+  server,
+}) => {
   const page = await phoneOf(riverside);
   await openFromMenu(page, 'Account');
   await expect(shown(page, 'Riverside Market (001)')).toBeVisible();
@@ -65,13 +85,18 @@ test('a password is changed, and signing out leaves nothing that works', async (
   await page.getByRole('button', { name: 'Sign out' }).click();
   await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
   await expect.poll(stored).toEqual([]);
-  await expect.poll(async () => (await server.withToken(accessToken).send(api.me)).status).toBe(401);
+  await expect
+    .poll(async () => (await server.withToken(accessToken).send(api.me)).status)
+    .toBe(401);
 
   await submitSignIn(page, riverside, chosen);
   await expect(page.getByRole('button', { name: 'Menu' })).toBeVisible();
 });
 
-test('the app follows what the back office does to an account', async ({ phoneOf, server }) => {
+test('the app follows what the back office does to an account', async ({
+  phoneOf,
+  server,
+}) => {
   const page = await phoneOf(riverside);
   const body = { email: riverside };
 
@@ -81,10 +106,10 @@ test('the app follows what the back office does to an account', async ({ phoneOf
   await expect(page.getByRole('button', { name: 'Menu' })).toBeHidden();
   await expectAccessible(page);
 
-  await server.sql(`update profiles set role = 'driver', location_id = null, dc_id = $1 where email = $2`, [
-    await server.idOf('DC-N'),
-    riverside,
-  ]);
+  await server.sql(
+    `update profiles set role = 'driver', location_id = null, dc_id = $1 where email = $2`,
+    [await server.idOf('DC-N'), riverside],
+  );
   await server.backOffice.call(api.enableAccount, { body });
   await page.reload();
   await expect(shown(page, 'No deliveries today')).toBeVisible();

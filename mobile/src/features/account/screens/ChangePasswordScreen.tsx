@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import { useFormik } from 'formik';
 import { useTranslation } from 'react-i18next';
-import type { TextInput } from 'react-native';
+import { type TextInput, View } from 'react-native';
 
 import { api, limits, passwordChange } from '@outlet-link/domain';
 
@@ -54,34 +54,37 @@ export function ChangePasswordScreen({
         />
       }
     >
-      <Section
-        footer={t('account.changePassword.help', {
-          count: limits.passwordMinimum,
-        })}
-      >
-        <TextField
-          secure
-          label={t('account.changePassword.current')}
-          value={form.values.currentPassword}
-          onChangeText={form.handleChange('currentPassword')}
-          error={form.touched.currentPassword && form.errors.currentPassword}
-          autoComplete="current-password"
-          enterKeyHint="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => newInput.current?.focus()}
-        />
-        <TextField
-          ref={newInput}
-          secure
-          label={t('account.changePassword.new')}
-          value={form.values.newPassword}
-          onChangeText={form.handleChange('newPassword')}
-          error={form.touched.newPassword && form.errors.newPassword}
-          autoComplete="new-password"
-          enterKeyHint="go"
-          onSubmitEditing={submit}
-        />
-      </Section>
+      <View role="form">
+        {' '}
+        <Section
+          footer={t('account.changePassword.help', {
+            count: limits.passwordMinimum,
+          })}
+        >
+          <TextField
+            secure
+            label={t('account.changePassword.current')}
+            value={form.values.currentPassword}
+            onChangeText={form.handleChange('currentPassword')}
+            error={form.touched.currentPassword && form.errors.currentPassword}
+            autoComplete="current-password"
+            enterKeyHint="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => newInput.current?.focus()}
+          />
+          <TextField
+            ref={newInput}
+            secure
+            label={t('account.changePassword.new')}
+            value={form.values.newPassword}
+            onChangeText={form.handleChange('newPassword')}
+            error={form.touched.newPassword && form.errors.newPassword}
+            autoComplete="new-password"
+            enterKeyHint="go"
+            onSubmitEditing={submit}
+          />
+        </Section>
+      </View>
     </Page>
   );
 }

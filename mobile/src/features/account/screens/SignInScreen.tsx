@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { useFormik } from 'formik';
 import { useTranslation } from 'react-i18next';
-import type { TextInput } from 'react-native';
+import { type TextInput, View } from 'react-native';
 
 import { credentials } from '@outlet-link/domain';
 
@@ -38,34 +38,37 @@ export function SignInScreen() {
       {expired && !failure && (
         <Notice tone="warning" message={t('account.signIn.expired')} />
       )}
-      <Section>
-        <TextField
-          label={t('account.email')}
-          value={form.values.email}
-          onChangeText={form.handleChange('email')}
-          error={form.touched.email && form.errors.email}
-          inputMode="email"
-          autoComplete="username"
-          autoCapitalize="none"
-          autoCorrect={false}
-          enterKeyHint="next"
-          submitBehavior="submit"
-          onSubmitEditing={() =>
-            form.values.password ? submit() : passwordInput.current?.focus()
-          }
-        />
-        <TextField
-          ref={passwordInput}
-          secure
-          label={t('account.password')}
-          value={form.values.password}
-          onChangeText={form.handleChange('password')}
-          error={form.touched.password && form.errors.password}
-          autoComplete="current-password"
-          enterKeyHint="go"
-          onSubmitEditing={submit}
-        />
-      </Section>
+      <View role="form">
+        {' '}
+        <Section>
+          <TextField
+            label={t('account.email')}
+            value={form.values.email}
+            onChangeText={form.handleChange('email')}
+            error={form.touched.email && form.errors.email}
+            inputMode="email"
+            autoComplete="username"
+            autoCapitalize="none"
+            autoCorrect={false}
+            enterKeyHint="next"
+            submitBehavior="submit"
+            onSubmitEditing={() =>
+              form.values.password ? submit() : passwordInput.current?.focus()
+            }
+          />
+          <TextField
+            ref={passwordInput}
+            secure
+            label={t('account.password')}
+            value={form.values.password}
+            onChangeText={form.handleChange('password')}
+            error={form.touched.password && form.errors.password}
+            autoComplete="current-password"
+            enterKeyHint="go"
+            onSubmitEditing={submit}
+          />
+        </Section>
+      </View>
       {!!failure && <Notice tone="danger" message={failure} />}
       <Button
         label={t('account.signIn.action')}
