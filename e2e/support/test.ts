@@ -53,10 +53,14 @@ export function shown(page: Page, text: string | RegExp) {
   return page.getByText(text).filter({ visible: true });
 }
 
-export async function expectAccessible(page: Page) {
+async function seriousViolations(page: Page) {
   const { violations } = await new AxeBuilder({ page }).analyze();
-  const serious = violations
+  return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .map(({ id, nodes }) => `${id}: ${nodes.map(node => node.html).join(' ')}`);
-  expect(serious).toEqual([]);
+}
+
+/** Polls, since a drawer or sheet caught in mid-slide is not what the user is left with. */
+export function expectAccessible(page: Page) {
+  return expect.poll(() => seriousViolations(page)).toEqual([]);
 }
