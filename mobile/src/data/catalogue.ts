@@ -1,12 +1,46 @@
-import { api, barcodeKey, type Product } from '@outlet-link/domain';
+import {
+  api,
+  barcodeKey,
+  type Category,
+  type DcLine,
+  type Product,
+} from '@outlet-link/domain';
 
 import type { Reader } from '@/db/database';
 
-import { productsTopic } from './core/catalogueSync';
+import {
+  catalogueProgress,
+  catalogueProgressTopic,
+  folded,
+  productsTopic,
+  syncCatalogue,
+} from './core/catalogueSync';
 import { replySource } from './core/replies';
-import { localSource, type Source } from './core/source';
+import { derivedSource, localSource, type Source } from './core/source';
 
-export const categories = replySource(api.categories, {});
+/** Depth first: each category, then its sub-categories. */
+export const categories: Source<Category[]> = derivedSource(
+  replySource(api.categories, {}),
+  'in order',
+  [],
+  async reply => {
+    const sorted = reply && [...reply.items].sort((a, b) => a.sort - b.sort);
+    return sorted
+      ?.filter(category => !category.parentId)
+      .flatMap(top => [top, ...sorted.filter(sub => sub.parentId === top.id)]);
+  },
+);
+
+/** How far a first load has come. Null once the phone holds the whole catalogue. */
+export const catalogueLoad = localSource(
+  'catalogue load',
+  [catalogueProgressTopic],
+  async sql => {
+    const progress = await catalogueProgress.read(sql);
+    if (progress?.loadedWhole) return null;
+    return { done: progress?.done ?? 0, total: progress?.total ?? 0 };
+  },
+);
 
 const parsed = (row: { body: string }): Product =>
   JSON.parse(row.body) as Product;
@@ -31,13 +65,112 @@ export function productsById(
   );
 }
 
-export async function findByBarcode(
+export function firstPhotoOf(productId: string): Source<string | null> {
+  return localSource(`photo/${productId}`, [productsTopic], async sql => {
+    const row = await sql.one<{ path: string | null }>(
+      `SELECT body ->> '$.photoPaths[0]' AS path FROM products WHERE id = ?`,
+      productId,
+    );
+    return row?.path ?? null;
+  });
+}
+
+/** By barcode, or by SKU as on a shelf label. */
+export async function findByCode(
   sql: Reader,
-  scanned: string,
+  code: string,
 ): Promise<Product | undefined> {
   const row = await sql.one<{ body: string }>(
-    'SELECT body FROM products WHERE barcode_key = ? ORDER BY active DESC',
-    barcodeKey(scanned),
+    'SELECT body FROM products WHERE barcode_key = ? OR sku_key = ? ORDER BY active DESC',
+    barcodeKey(code),
+    folded(code.trim()),
   );
   return row && parsed(row);
+}
+
+/** Which products can be chosen. */
+export interface Assortment {
+  lines: readonly DcLine[];
+  /** Delisted products too: stock of them can still break or go back. */
+  delisted?: boolean;
+}
+
+export interface ProductFilter extends Assortment {
+  /** With any words in it, the whole assortment is searched. */
+  search: string;
+  /** Otherwise these are listed, in this order. */
+  categoryIds: readonly string[];
+}
+
+/** More words narrow a search no further, and SQLite limits an expression's depth. */
+const mostWords = 12;
+
+/** An exact SKU or barcode, then names that start with the first word, then the rest. */
+async function readMatches(
+  sql: Reader,
+  { search, lines, delisted }: ProductFilter,
+  limit: number,
+): Promise<Product[]> {
+  const text = folded(search).trim();
+  const words = text.split(/\s+/).slice(0, mostWords);
+  // instr, unlike LIKE, gives no character a meaning.
+  const hasWords = words.map((_, at) => `instr(words, ?${at + 6})`);
+  const offered = 'active >= ?1 AND instr(?2, line)';
+  const matches = (range: string) =>
+    `SELECT * FROM (
+       SELECT rowid AS found FROM products INDEXED BY products_by_words
+       WHERE ${[range, ...hasWords, offered].join(' AND ')} ORDER BY words LIMIT ?3)`;
+  const rows = await sql.all<{ body: string }>(
+    `SELECT body FROM (
+       SELECT found, min(place) AS place FROM (
+         SELECT found, row_number() OVER () AS place FROM (
+           SELECT rowid AS found FROM products
+           WHERE (sku_key = ?4 OR barcode_key = ?5) AND ${offered}
+           UNION ALL ${matches(`words BETWEEN ?6 AND ?6 || char(1114111)`)}
+           UNION ALL ${matches('true')}))
+       GROUP BY found ORDER BY place LIMIT ?3)
+     CROSS JOIN products ON products.rowid = found ORDER BY place`,
+    Number(!delisted),
+    lines.join(),
+    limit,
+    text,
+    barcodeKey(search),
+    ...words,
+  );
+  return rows.map(parsed);
+}
+
+async function readCategories(
+  sql: Reader,
+  { categoryIds, delisted }: ProductFilter,
+  limit: number,
+): Promise<Product[]> {
+  const rows = await sql.all<{ body: string }>(
+    `SELECT body FROM (
+       SELECT p.rowid AS found, wanted.key AS place, words AS name FROM json_each(?) wanted
+       CROSS JOIN products p ON category_id = wanted.value AND active >= ?
+       ORDER BY place, name LIMIT ?)
+     CROSS JOIN products ON products.rowid = found ORDER BY place, name`,
+    JSON.stringify(categoryIds),
+    Number(!delisted),
+    limit,
+  );
+  return rows.map(parsed);
+}
+
+/** The first `limit` products of a search or of some categories. */
+export function productList(
+  filter: ProductFilter,
+  limit: number,
+): Source<Product[]> {
+  const read = filter.search.trim() ? readMatches : readCategories;
+  return {
+    key: `products ${limit} ${JSON.stringify(filter)}`,
+    topics: [productsTopic],
+    refresh: syncCatalogue,
+    async read(sql) {
+      const found = await read(sql, filter, limit + 1);
+      return { data: found.slice(0, limit), hasMore: found.length > limit };
+    },
+  };
 }

@@ -1,5 +1,4 @@
 import {
-  type Amount,
   api,
   channelOf,
   type DeliveryWindow,
@@ -8,7 +7,6 @@ import {
   orderChannels,
   type OrderLine,
   piecesOf,
-  type Product,
 } from '@outlet-link/domain';
 
 import { isRefusal } from '@/api/errors';
@@ -25,6 +23,7 @@ import {
   draftKey,
   type LineEdit,
 } from './draftEdits';
+import type { LineChange } from './lineChanges';
 import { orderDetail, orders } from './orders';
 
 export interface DraftLine extends OrderLine {
@@ -117,25 +116,14 @@ export function draftOf(channel: OrderChannel): Source<Draft> {
   return derivedSource(draftsOf([channel]), 'only', [], async all => all?.[0]);
 }
 
-export interface LineChange {
-  product: Pick<
-    Product,
-    'id' | 'sku' | 'name' | 'piecesPerPack' | 'packsPerCarton'
-  >;
-  /** Null removes the line. */
-  amount: Amount | null;
-}
-
 /** Saves on the phone. `shown` is the draft that the person was looking at. */
 export function editDraft(
   account: Account,
-  shown: Draft,
+  shown: Pick<Draft, 'channel' | 'onServer'>,
   changes: readonly LineChange[],
 ): Promise<void> {
-  const shownLines = new Map(shown.lines.map(line => [line.productId, line]));
-  const edits = changes.map(({ product, amount }): LineEdit => {
+  const edits = changes.map(({ product, amount, seen }): LineEdit => {
     const { id, sku, name, piecesPerPack, packsPerCarton } = product;
-    const before = shownLines.get(id);
     return {
       productId: id,
       sku,
@@ -146,7 +134,7 @@ export function editDraft(
         piecesPerPack,
         packsPerCarton,
       },
-      seen: before ? { unit: before.unit, qty: before.qty } : null,
+      seen: seen && { unit: seen.unit, qty: seen.qty },
     };
   });
   return account.outbox.save(enqueue =>

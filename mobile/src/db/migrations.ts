@@ -22,7 +22,7 @@ export const migrations: readonly string[] = [
   );
   -- A search scans this narrow index, in order, and never the wide rows.
   CREATE INDEX products_by_words ON products (words, line, active);
-  CREATE INDEX products_by_category ON products (category_id, active);
+  CREATE INDEX products_by_category ON products (category_id, active, words);
   CREATE INDEX products_by_sku ON products (sku_key);
   CREATE INDEX products_by_barcode ON products (barcode_key)
     WHERE barcode_key IS NOT NULL;

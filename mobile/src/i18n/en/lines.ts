@@ -1,1 +1,56 @@
-export const lines = {} as const;
+export const lines = {
+  totals: '{{lines}} · {{pieces}}',
+  sum: '{{factors}} = {{pieces}}',
+  quantityOf: 'Quantity of {{name}}',
+  errors: {
+    range: 'Enter {{min, number}} to {{max}}',
+    exactly: 'Enter {{max}}',
+    not_whole: 'Enter a whole number from {{min, number}} to {{max}}',
+    unit_not_allowed: 'Order by the {{units}}',
+    or: ' or ',
+  },
+  kept: '{{name}} stays at {{amount}}. {{error}}.',
+  notAdded: '{{name}} was not added. {{error}}.',
+  removed: '{{name}} removed',
+  tooMany: 'At most {{count, number}} lines. Send these and start another.',
+  last: 'Last {{amount}}',
+  onOrder: '{{amount}} on order',
+  delisted: 'No longer listed',
+  usually: 'usually {{amount}}',
+  unusual: {
+    title: '{{amount}}; usually {{usual}}',
+    message: 'That is {{pieces}} of {{name}}, far more than usual.',
+    confirm: 'Order {{amount}}',
+    change: 'Change it',
+  },
+  keypad: {
+    name: 'Keypad',
+    unit: 'Unit',
+    erase: 'Erase',
+    last: 'Last',
+    hide: 'Hide keypad',
+    next: 'Next',
+  },
+  search: {
+    label: 'Name or SKU',
+    add: 'Add a product: name or SKU',
+    results: 'Products',
+    none: 'No products match “{{search}}”',
+    hint: 'Check the spelling, or try fewer words.',
+  },
+  empty: {
+    title: 'No lines yet',
+    message: 'Search for a product, or scan its barcode.',
+  },
+  loading: {
+    starting: 'Loading the catalogue',
+    progress:
+      'Loading the catalogue: {{done, number}} of {{total, number}} products',
+  },
+  scan: {
+    title: 'Scan a barcode',
+    unknown: 'No product has the code {{code}}',
+    delisted: '{{name}} is no longer available',
+    otherLine: '{{name}} is ordered from {{line}}',
+  },
+} as const;

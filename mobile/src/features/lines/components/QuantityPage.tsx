@@ -1,0 +1,110 @@
+import {
+  type ComponentProps,
+  type ReactNode,
+  useEffect,
+  useMemo,
+  useRef,
+  useSyncExternalStore,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { type ListHandle, ListPage, type ListSection } from '@/components';
+
+import { type Keying, type QuantityItem, readEntry } from '../keying';
+import { Keypad, type KeypadActions } from './Keypad';
+
+export type PageParts<Data> = Pick<
+  ComponentProps<typeof ListPage<Data, QuantityItem>>,
+  | 'title'
+  | 'query'
+  | 'actions'
+  | 'toolbar'
+  | 'footer'
+  | 'above'
+  | 'below'
+  | 'empty'
+>;
+
+interface Props<Data> extends PageParts<Data> {
+  keying: Keying;
+  sections: readonly ListSection<QuantityItem>[];
+  renderItem(item: QuantityItem): ReactNode;
+  /** When it changes, the list starts again from the top. */
+  showing: string;
+  /** Given, Next closes the keypad and calls this, rather than going down the list. */
+  onDone?(productId: string): void;
+  /** The keypad has Remove in place of Last. */
+  removable?: boolean;
+}
+
+/**
+ * A list with a quantity in each row. The keypad takes the footer's place, so
+ * the footer's action can never overtake a value that is still being typed.
+ */
+export function QuantityPage<Data>({
+  keying,
+  showing,
+  onDone,
+  removable,
+  ...page
+}: Props<Data>) {
+  const { t } = useTranslation();
+  const list = useRef<ListHandle>(null);
+  const latest = useRef({ sections: page.sections, onDone });
+  latest.current = { sections: page.sections, onDone };
+  const isOpen = useSyncExternalStore(keying.subscribe, () => !!keying.entry);
+
+  const { actions, reveal } = useMemo(() => {
+    function position() {
+      const items = latest.current.sections.flatMap(section => section.items);
+      const id = keying.entry?.item.product.id;
+      return { items, at: items.findIndex(item => item.product.id === id) };
+    }
+    function revealOpenRow() {
+      const { at } = position();
+      if (at >= 0) list.current?.scrollToIndex(at, { animated: false });
+    }
+    async function step(by: number) {
+      const { entry } = keying;
+      if (!entry || (entry.touched && 'error' in readEntry(entry))) return;
+      const { onDone: done } = latest.current;
+      const { items, at } = position();
+      const next = done || at < 0 ? undefined : items[at + by];
+      if (!(await keying.moveTo(next))) return;
+      done?.(entry.item.product.id);
+      revealOpenRow();
+    }
+    function remove() {
+      keying.type('');
+      void keying.moveTo();
+    }
+    return {
+      reveal: revealOpenRow,
+      actions: {
+        step: by => void step(by),
+        hide: () => void keying.moveTo(),
+        remove: removable ? remove : undefined,
+      } satisfies KeypadActions,
+    };
+  }, [keying, removable]);
+
+  useEffect(() => list.current?.scrollToTop(), [showing]);
+
+  return (
+    <ListPage<Data, QuantityItem>
+      {...page}
+      ref={list}
+      keyOf={item => item.product.id}
+      dock={
+        isOpen && (
+          <Keypad
+            keying={keying}
+            actions={actions}
+            nextLabel={t(onDone ? 'common.done' : 'lines.keypad.next')}
+            onLayout={reveal}
+          />
+        )
+      }
+    />
+  );
+}
