@@ -17,6 +17,9 @@ export type Routes = {
   // Receiving
 
   // Sync and write-offs
+  Waiting: undefined;
+  WaitingItem: { seq: number };
+  SyncLog: undefined;
 
   // Transfers and returns
 

@@ -17,6 +17,8 @@ import { Text } from './Text';
 export interface Chrome {
   leading?: { kind: 'back' | 'menu'; onPress(): void };
   banner?: ReactNode;
+  /** At the header's far right. */
+  status?: ReactNode;
 }
 
 export const ChromeContext = createContext<Chrome>({});
@@ -44,7 +46,7 @@ export function useGutter(): number {
 function Header({ title, actions }: Pick<FrameProps, 'title' | 'actions'>) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { leading } = use(ChromeContext);
+  const { leading, status } = use(ChromeContext);
   const paddingHorizontal = useGutter() - space.md;
   return (
     <View style={[styles.header, { paddingHorizontal }]}>
@@ -64,7 +66,10 @@ function Header({ title, actions }: Pick<FrameProps, 'title' | 'actions'>) {
       >
         {title}
       </Text>
-      <View style={styles.actions}>{actions}</View>
+      <View style={styles.actions}>
+        {actions}
+        {status}
+      </View>
     </View>
   );
 }

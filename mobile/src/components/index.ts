@@ -12,6 +12,8 @@ export type { ListSection } from './listEntries';
 export { GroupedList, type ListHandle, ListPage } from './ListPage';
 export { Banner, Notice } from './Notice';
 export { Page } from './Page';
+export { PhotoCell } from './PhotoCell';
+export { PhotoChoices } from './PhotoChoices';
 export { Picker } from './Picker';
 export { Picture, type PictureSource } from './Picture';
 export { ProgressBar } from './ProgressBar';

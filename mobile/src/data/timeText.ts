@@ -69,6 +69,11 @@ export class TimeText {
     return this.t('time.moment', { day, time: this.time(at) });
   }
 
+  /** "06:20" if that was today, else as `moment`. */
+  recent(at: Instant): string {
+    return this.nearDay(at) === 'today' ? this.time(at) : this.moment(at);
+  }
+
   /** For the middle of a sentence: "14:00 tomorrow", "14:00 on Fri 8 Jan" */
   deadline(at: Instant): string {
     const near = this.nearDay(at) ?? 'other';

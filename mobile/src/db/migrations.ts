@@ -64,6 +64,8 @@ export const migrations: readonly string[] = [
     operation_id TEXT NOT NULL,
     step INTEGER NOT NULL DEFAULT 0,
     server_errors INTEGER NOT NULL DEFAULT 0,
+    -- Attempts at this step whose outcome the phone does not know.
+    unanswered INTEGER NOT NULL DEFAULT 0,
     problem TEXT,
     format INTEGER NOT NULL,
     payload TEXT NOT NULL,

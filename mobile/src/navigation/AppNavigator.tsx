@@ -25,17 +25,16 @@ const Stack = createNativeStackNavigator();
 /** Gives a screen's Page its back or menu button and the banner. */
 function ScreenChrome({
   banner,
+  homeStatus,
   children,
-}: {
-  banner: ReactNode;
-  children: ReactNode;
-}) {
+}: Pick<Props, 'banner' | 'homeStatus'> & { children: ReactNode }) {
   const navigation = useNavigation();
   const { key } = useRoute();
   const isFirst = useNavigationState(state => state.routes[0]?.key === key);
   const chrome = useMemo<Chrome>(
     () => ({
       banner,
+      status: isFirst && homeStatus,
       leading: isFirst
         ? {
             kind: 'menu',
@@ -43,7 +42,7 @@ function ScreenChrome({
           }
         : { kind: 'back', onPress: () => navigation.goBack() },
     }),
-    [banner, isFirst, navigation],
+    [banner, homeStatus, isFirst, navigation],
   );
   return (
     <ChromeContext value={chrome}>
@@ -55,10 +54,12 @@ function ScreenChrome({
 interface Props extends MenuProps {
   /** Drawn under the header of every screen, where it can use navigation. */
   banner?: ReactNode;
+  /** Drawn in the header of the role's home screen. */
+  homeStatus?: ReactNode;
 }
 
 /** The app of a signed-in user: a drawer around one stack of screens. */
-export function AppNavigator({ banner, ...menu }: Props) {
+export function AppNavigator({ banner, homeStatus, ...menu }: Props) {
   const theme = useTheme();
   const container = useNavigationContainerRef<ParamListBase>();
   const home: string | undefined = menus[menu.role][0]?.route;
@@ -98,7 +99,9 @@ export function AppNavigator({ banner, ...menu }: Props) {
               initialRouteName={home}
               screenOptions={{ headerShown: false }}
               screenLayout={({ children }) => (
-                <ScreenChrome banner={banner}>{children}</ScreenChrome>
+                <ScreenChrome banner={banner} homeStatus={homeStatus}>
+                  {children}
+                </ScreenChrome>
               )}
             >
               {Object.entries(screens).map(([name, screen]) => (

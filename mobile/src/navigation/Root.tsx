@@ -4,6 +4,7 @@ import { AccountProvider } from '@/data/hooks';
 import { useSignOut } from '@/features/account/hooks/useSignOut';
 import { InactiveScreen } from '@/features/account/screens/InactiveScreen';
 import { SignInScreen } from '@/features/account/screens/SignInScreen';
+import { SyncBanner, SyncButton } from '@/features/sync/components/SyncStatus';
 import { useAppState } from '@/state/store';
 
 import { AppNavigator } from './AppNavigator';
@@ -16,6 +17,8 @@ function SignedIn({ profile }: { profile: Profile }) {
       userName={profile.name}
       locationName={profile.location.name}
       onSignOut={signOut}
+      banner={<SyncBanner />}
+      homeStatus={<SyncButton />}
     />
   );
 }

@@ -2,6 +2,9 @@ import type { ComponentType } from 'react';
 
 import { AccountScreen } from '@/features/account/screens/AccountScreen';
 import { ChangePasswordScreen } from '@/features/account/screens/ChangePasswordScreen';
+import { SyncLogScreen } from '@/features/sync/screens/SyncLogScreen';
+import { WaitingItemScreen } from '@/features/sync/screens/WaitingItemScreen';
+import { WaitingScreen } from '@/features/sync/screens/WaitingScreen';
 import type { Routes, ScreenProps } from '@/routes';
 
 export const screens: {
@@ -18,6 +21,9 @@ export const screens: {
   // Receiving
 
   // Sync and write-offs
+  Waiting: WaitingScreen,
+  WaitingItem: WaitingItemScreen,
+  SyncLog: SyncLogScreen,
 
   // Transfers and returns
 

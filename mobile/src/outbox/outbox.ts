@@ -51,33 +51,38 @@ export class Outbox {
   }
 
   async retry(item: OutboxItem): Promise<void> {
-    await this.parts.db.write(tx => this.store.setProblem(tx, item, null));
+    await this.parts.db.write(tx => this.store.clearRefusal(tx, item));
     await this.sender.drain();
   }
 
   /** Sends a refused item again from its first step, with another photo or none. */
-  async resend<Payload>(
-    item: OutboxItem<Payload>,
-    payload: Payload,
+  async replacePhoto(
+    item: OutboxItem,
     photo: Uint8Array | null,
   ): Promise<void> {
     await this.parts.db.write(async tx => {
       const current = await this.store.find(tx, item.seq);
-      if (current?.problem) await this.store.restart(tx, item, payload, photo);
+      if (current?.problem) await this.store.restart(tx, item, photo);
     });
-    this.sender.wake();
+    await this.sender.drain();
   }
 
-  /** Resolves to whether the server may have the item all the same. */
-  async delete(item: OutboxItem): Promise<boolean> {
-    const mayHaveArrived = await this.parts.db.write(async tx => {
-      const current = await this.store.find(tx, item.seq);
-      if (current) await this.store.remove(tx, current);
-      return current?.mayHaveArrived ?? true;
+  /** Resolves to whether the server may have some of it all the same. Lists then show what it has. */
+  async delete(items: readonly OutboxItem[]): Promise<boolean> {
+    const { db, log, onProgress } = this.parts;
+    const mayHaveArrived = await db.write(async tx => {
+      let unsure = false;
+      for (const item of items) {
+        const current = await this.store.find(tx, item.seq);
+        // One that is gone was sent while its author was making up their mind.
+        unsure ||= current?.mayHaveArrived ?? true;
+        await this.store.remove(tx, item);
+      }
+      return unsure;
     });
-    this.parts.log(`Deleted ${item.kind} #${item.seq}`);
+    for (const { kind, seq } of items) log(`Deleted ${kind} #${seq}`);
     this.sender.wake();
-    if (mayHaveArrived) this.parts.onProgress();
+    if (mayHaveArrived) onProgress();
     return mayHaveArrived;
   }
 }

@@ -1,6 +1,8 @@
-import type { Problem } from '@outlet-link/domain';
+import type { Problem, ProblemCode } from '@outlet-link/domain';
 
 import { isRefusal, NoAnswer, Superseded } from '@/api/errors';
+
+import type { OutboxItem } from './writeKind';
 
 /** After this many 5xx replies to one item, other documents may pass it. */
 export const serverErrorsBeforePassing = 5;
@@ -38,6 +40,17 @@ export function verdictOn(error: unknown): Verdict {
     serverError: error.silence === 'server_error',
     notBeforeMs: error.retryAfterMs,
   };
+}
+
+const photoCodes: readonly string[] = [
+  'too_large',
+  'unsupported_media',
+  'photo_missing',
+] satisfies ProblemCode[];
+
+/** The item could still go with another photo, or with none. */
+export function isPhotoRefused({ hasPhoto, problem }: OutboxItem): boolean {
+  return hasPhoto && photoCodes.includes(problem?.code ?? '');
 }
 
 /** Doubles with each failure. The jitter keeps a chain's phones from all returning at once. */

@@ -1,4 +1,4 @@
-import type { Endpoint, RequestOf } from '@outlet-link/domain';
+import { api, type Endpoint, type RequestOf } from '@outlet-link/domain';
 
 import type { Client } from '@/api/client';
 import { Superseded, technicalCause } from '@/api/errors';
@@ -15,13 +15,17 @@ export type PhotoForm = (
   bytes: Uint8Array,
 ) => Promise<{ form: FormData; release(): void }>;
 
+/** `stalled`: something that could go was left behind, and will be tried again. */
+export type SenderStatus = 'idle' | 'sending' | 'stalled';
+
 export interface SenderParts {
   db: Database;
   store: OutboxStore;
   client: Client;
   photoForm: PhotoForm;
   log: Log;
-  onSending(sending: boolean): void;
+  isOffline(): boolean;
+  onStatus(status: SenderStatus): void;
   /** The server took or refused something, so stored lists may be behind. */
   onProgress(): void;
 }
@@ -70,7 +74,7 @@ export class Sender {
       this.lastError = error;
     });
     if (this.stopped) return;
-    this.parts.onSending(false);
+    this.parts.onStatus(this.lastError ? 'stalled' : 'idle');
     this.failedPasses = this.lastError ? this.failedPasses + 1 : 0;
     if (this.lastError && verdictOn(this.lastError).action === 'retry') {
       this.retryTimer = setTimeout(this.drain, backOffMs(this.failedPasses));
@@ -78,7 +82,7 @@ export class Sender {
   }
 
   private async sendInOrder(): Promise<void> {
-    const { db, store, onSending, onProgress } = this.parts;
+    const { db, store, client, isOffline, onStatus, onProgress } = this.parts;
     const held = new Set<string>();
     let progressed = false;
     let seq = 0;
@@ -91,7 +95,9 @@ export class Sender {
       if (held.has(document)) continue;
       // A save made during this pass is still gathering more.
       if (this.wakeTimer && store.kindOf(item).gatherMs && !item.frozen) break;
-      onSending(true);
+      // An attempt freezes an item and leaves its outcome in doubt, so none is made in vain.
+      if (isOffline()) await client.call(api.health, {});
+      onStatus('sending');
       const outcome = await this.sendItem(item);
       if (outcome === 'holds_queue') break;
       if (outcome === 'holds_document') held.add(document);
@@ -110,7 +116,7 @@ export class Sender {
     } catch (error) {
       const verdict = verdictOn(error);
       if (verdict.action === 'fail') {
-        await db.write(tx => store.setProblem(tx, item, verdict.problem));
+        await db.write(tx => store.refuse(tx, item, verdict.problem));
         log(`Refused ${label}: ${verdict.problem.code}`);
         return 'holds_document';
       }
@@ -148,7 +154,7 @@ export class Sender {
         await store.advance(tx, item, item.payload);
         return 'skipped';
       }
-      const request = await store.freeze(tx, item, step.request(item));
+      const request = await store.beginAttempt(tx, item, step.request(item));
       const isLast = item.step === steps.length - 1;
       return { item, step, photo, request, isLast };
     });

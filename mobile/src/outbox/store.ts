@@ -34,7 +34,10 @@ interface Row extends Omit<
   problem: string | null;
   hasPhoto: number;
   frozen: number;
+  unanswered: number;
 }
+
+const unattempted = 'request = NULL, server_errors = 0, unanswered = 0';
 
 const formatOf = (kind: WriteKind): number => (kind.upgrades?.length ?? 0) + 1;
 
@@ -146,15 +149,18 @@ export class OutboxStore {
     this.announce(tx, kind.name);
   }
 
-  /** The request of the item's step: as it was first attempted, even by an earlier release. */
-  async freeze(
+  /** Notes an attempt before it is made, and gives its request: as first attempted, even by an earlier release. */
+  async beginAttempt(
     tx: Transaction,
     item: QueuedItem,
     request: unknown,
   ): Promise<unknown> {
-    if (!item.frozen) {
-      await this.update(tx, item, 'request = ?', JSON.stringify(request));
-    }
+    await this.update(
+      tx,
+      item,
+      'request = coalesce(request, ?), unanswered = unanswered + 1',
+      JSON.stringify(request),
+    );
     const row = await tx.one<{ request: string }>(
       'SELECT request FROM outbox WHERE seq = ?',
       item.seq,
@@ -163,7 +169,7 @@ export class OutboxStore {
   }
 
   advance(tx: Transaction, item: QueuedItem, payload: unknown): Promise<void> {
-    const assignments = 'step = ?, request = NULL, server_errors = 0';
+    const assignments = `step = ?, ${unattempted}`;
     return this.rewrite(tx, item, payload, assignments, item.step + 1);
   }
 
@@ -171,27 +177,31 @@ export class OutboxStore {
   restart(
     tx: Transaction,
     item: OutboxItem,
-    payload: unknown,
     photo: Uint8Array | null,
   ): Promise<void> {
-    return this.rewrite(
+    return this.update(
       tx,
       item,
-      payload,
-      `step = 0, request = NULL, problem = NULL, server_errors = 0,
-       operation_id = ?, photo = ?`,
+      `step = 0, problem = NULL, operation_id = ?, photo = ?, ${unattempted}`,
       this.newId(),
       photo,
     );
   }
 
-  setProblem(
-    tx: Transaction,
-    item: OutboxItem,
-    problem: Problem | null,
-  ): Promise<void> {
-    const stored = problem && JSON.stringify(problem);
-    return this.update(tx, item, 'problem = ?, server_errors = 0', stored);
+  refuse(tx: Transaction, item: OutboxItem, problem: Problem): Promise<void> {
+    // The server checks who is asking (403) before it looks for an earlier
+    // success. Any other refusal proves that no attempt took effect.
+    const unanswered = problem.status === 403 ? 'unanswered - 1' : '0';
+    return this.update(
+      tx,
+      item,
+      `problem = ?, server_errors = 0, unanswered = ${unanswered}`,
+      JSON.stringify(problem),
+    );
+  }
+
+  clearRefusal(tx: Transaction, item: OutboxItem): Promise<void> {
+    return this.update(tx, item, 'problem = NULL');
   }
 
   countServerError(tx: Transaction, item: OutboxItem): Promise<void> {
@@ -245,13 +255,13 @@ export class OutboxStore {
       `SELECT seq, author_id AS authorId, location_id AS locationId, kind,
               document_key AS documentKey, saved_at AS savedAt,
               operation_id AS operationId, step, server_errors AS serverErrors,
-              problem, format, payload, request IS NOT NULL AS frozen,
+              unanswered, problem, format, payload, request IS NOT NULL AS frozen,
               length(photo) IS NOT NULL AS hasPhoto
        FROM outbox WHERE author_id = ? ${clause}`,
       this.author.authorId,
       ...values,
     );
-    return rows.map(({ format, ...row }) => {
+    return rows.map(({ format, unanswered, ...row }) => {
       const { steps, upgrades = [] } = this.kindOf(row);
       const payload = upgrades
         .slice(format - 1)
@@ -259,14 +269,13 @@ export class OutboxStore {
           (older, upgrade) => upgrade(older as never),
           JSON.parse(row.payload),
         );
-      const frozen = row.frozen === 1;
       return {
         ...row,
         payload: payload as Payload,
         problem: row.problem ? (JSON.parse(row.problem) as Problem) : null,
         hasPhoto: row.hasPhoto === 1,
-        frozen,
-        mayHaveArrived: frozen && !row.problem && row.step === steps.length - 1,
+        frozen: row.frozen === 1,
+        mayHaveArrived: unanswered > 0 && row.step === steps.length - 1,
       };
     });
   }

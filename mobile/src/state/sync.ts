@@ -1,17 +1,22 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import type { SenderStatus } from '@/outbox/sender';
+
 import { session } from './session';
 
 export interface SyncState {
   /** The last request got no reply from our server, or the phone has since lost its network. */
   offline: boolean;
   sending: boolean;
+  /** The queue has been held up and has not caught up since. An ordinary save never sets this. */
+  behind: boolean;
   lastContactAt: number | null;
 }
 
 const initialState: SyncState = {
   offline: false,
   sending: false,
+  behind: false,
   lastContactAt: null,
 };
 
@@ -26,12 +31,14 @@ export const sync = createSlice({
     contactLost(state) {
       state.offline = true;
     },
-    sendingChanged(state, { payload }: PayloadAction<boolean>) {
-      state.sending = payload;
+    senderChanged(state, { payload }: PayloadAction<SenderStatus>) {
+      state.sending = payload === 'sending';
+      if (!state.sending) state.behind = payload === 'stalled';
     },
   },
   extraReducers: builder =>
     builder.addCase(session.actions.ended, state => {
       state.sending = false;
+      state.behind = false;
     }),
 });

@@ -1,25 +1,18 @@
 import type { Profile } from '@outlet-link/domain';
 
-import type { Client } from '@/api/client';
-import type { Database } from '@/db/database';
 import { openLog } from '@/db/log';
 import { oneAtATime } from '@/outbox/oneAtATime';
 import { Outbox } from '@/outbox/outbox';
-import type { PhotoForm } from '@/outbox/sender';
+import type { SenderParts } from '@/outbox/sender';
 import { OutboxStore } from '@/outbox/store';
 import type { WriteKind } from '@/outbox/writeKind';
 
 import { type Account, scopeOf } from './account';
 
-export interface AccountParts {
-  db: Database;
-  client: Client;
+export interface AccountParts extends Omit<SenderParts, 'store' | 'log'> {
   writeKinds: readonly WriteKind[];
-  photoForm: PhotoForm;
   newId(): string;
   now(): number;
-  onSending(sending: boolean): void;
-  onProgress(): void;
 }
 
 interface Turn {

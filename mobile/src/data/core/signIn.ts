@@ -14,7 +14,7 @@ import type { StoredSignIn } from './storedSignIn';
 
 export interface SignInParts extends Omit<
   AccountParts,
-  'client' | 'onSending' | 'onProgress'
+  'client' | 'isOffline' | 'onStatus' | 'onProgress'
 > {
   store: AppStore;
   transport: Transport;
@@ -71,8 +71,9 @@ export class SignIn {
     this.account = openAccount(profile, {
       ...parts,
       client,
-      onSending: sending =>
-        parts.store.dispatch(sync.actions.sendingChanged(sending)),
+      isOffline: () => parts.store.getState().sync.offline,
+      onStatus: status =>
+        parts.store.dispatch(sync.actions.senderChanged(status)),
       onProgress: () => this.poller.soon(),
     });
     this.poller = new Poller(this.account, parts.standingSources(profile), () =>

@@ -90,6 +90,13 @@ export const common = {
     waiting: 'Waiting',
   },
 
+  photo: {
+    title: 'Photo',
+    take: 'Take photo',
+    choose: 'Choose photo',
+    openSettings: 'Settings',
+  },
+
   steps: { done: 'Done', stopped: 'Ended', ahead: 'Not yet' },
 
   loading: 'Loading',

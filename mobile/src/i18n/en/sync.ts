@@ -1,1 +1,50 @@
-export const sync = {} as const;
+export const sync = {
+  title: 'Waiting to send',
+  status: {
+    offline: 'Offline',
+    offlineWaiting_one: 'Offline – {{count, number}} item waiting',
+    offlineWaiting_other: 'Offline – {{count, number}} items waiting',
+    andFailed: '{{status}} · {{failed, number}} failed',
+    failed_one: '{{count, number}} item could not be sent',
+    failed_other: '{{count, number}} items could not be sent',
+    sending_one: 'Sending {{count, number}} item',
+    sending_other: 'Sending {{count, number}} items',
+    retrying_one: '{{count, number}} item waiting – trying again soon',
+    retrying_other: '{{count, number}} items waiting – trying again soon',
+    allSent: 'Everything is sent',
+  },
+  failed: 'Failed',
+  failedFooter: 'What you entered stays here until you delete it.',
+  inOrder: 'In order of sending',
+  saved: 'Saved {{time}}',
+  heldBack: 'Waits for a failed item',
+  allSentMessage:
+    'What you save without signal waits here, and goes by itself.',
+  lastContact: 'Last contact with the server: {{time}}',
+  tryNow: 'Try now',
+  stillWaiting: 'Still no answer. Everything stays saved on this phone.',
+  contents: 'Contents',
+  gone: {
+    title: 'No longer waiting',
+    message: 'This item has left the phone’s queue.',
+  },
+  replacePhoto: 'Replace photo',
+  sendWithoutPhoto: 'Send without photo',
+  delete: {
+    title: 'Delete “{{title}}”?',
+    unsent: 'It has not reached the server. What you entered will be lost.',
+    unsure:
+      'It was sent and no answer came, so it may have arrived. If it did, it stays on the server and shows in its list.',
+    keep: 'Keep it',
+    done: 'Deleted',
+    doneUnsure: 'Deleted here. It may have arrived: check its list.',
+  },
+  log: {
+    title: 'Sending log',
+    share: 'Share with support',
+    empty: 'Nothing has been sent yet',
+    footer: 'The log holds no passwords and no contents of documents.',
+  },
+  newRelease: 'A new version of Outlet Link is ready.',
+  reload: 'Reload',
+} as const;
