@@ -30,8 +30,7 @@ const sourceAddresses = outdir => ({
     }),
 });
 
-export async function buildCommand(root) {
-  const outdir = join(root, 'dist');
+export async function buildCommand(root, outdir = join(root, 'dist')) {
   await rm(outdir, { recursive: true, force: true });
   await build({
     absWorkingDir: root,
