@@ -11,6 +11,7 @@ export type Routes = {
   ChangePassword: undefined;
 
   // Home, catalogue and ordering
+  Home: undefined;
 
   // Lines and scanning
 
@@ -27,6 +28,11 @@ export type Routes = {
 
   // DC
 };
+
+/** The screens that open with no parameters. */
+export type PlainRoute = {
+  [Name in keyof Routes]: undefined extends Routes[Name] ? Name : never;
+}[keyof Routes];
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<
   Routes,

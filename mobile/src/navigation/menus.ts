@@ -1,18 +1,20 @@
 import type { TextKey } from '@/i18n';
-import type { Routes } from '@/routes';
+import type { PlainRoute } from '@/routes';
 import type { Emblem } from '@/theme';
-
-/** The screens that open with no parameters. */
-type PlainRoute = {
-  [Name in keyof Routes]: undefined extends Routes[Name] ? Name : never;
-}[keyof Routes];
 
 export interface MenuEntry extends Emblem {
   route: PlainRoute;
   label: TextKey;
 }
 
-const outlet: MenuEntry[] = [];
+const outlet: MenuEntry[] = [
+  {
+    route: 'Home',
+    label: 'home.title',
+    icon: 'home-outline',
+    iconTone: 'accent',
+  },
+];
 
 const driver: MenuEntry[] = [];
 

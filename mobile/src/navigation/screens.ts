@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import { AccountScreen } from '@/features/account/screens/AccountScreen';
 import { ChangePasswordScreen } from '@/features/account/screens/ChangePasswordScreen';
+import { HomeScreen } from '@/features/home/screens/HomeScreen';
 import { SyncLogScreen } from '@/features/sync/screens/SyncLogScreen';
 import { WaitingItemScreen } from '@/features/sync/screens/WaitingItemScreen';
 import { WaitingScreen } from '@/features/sync/screens/WaitingScreen';
@@ -15,6 +16,7 @@ export const screens: {
   ChangePassword: ChangePasswordScreen,
 
   // Home, catalogue and ordering
+  Home: HomeScreen,
 
   // Lines and scanning
 

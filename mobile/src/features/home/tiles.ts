@@ -1,10 +1,8 @@
 import type { Source } from '@/data/core/source';
-import { drafts } from '@/data/drafts';
 import { useData } from '@/data/hooks';
-import { openOrders } from '@/data/orders';
 import type { TextKey } from '@/i18n';
 import type { PlainRoute } from '@/routes';
-import { documentEmblems, type Emblem } from '@/theme';
+import { type Emblem } from '@/theme';
 
 export interface HomeTile extends Emblem {
   route: PlainRoute;
@@ -13,28 +11,14 @@ export interface HomeTile extends Emblem {
 }
 
 /** A tile shows how many things wait behind it, and no number when none do. */
-function counting<Data>(source: Source<Data>, count: (data: Data) => number) {
+export function counting<Data>(
+  source: Source<Data>,
+  count: (data: Data) => number,
+) {
   return function useCount(): number | undefined {
     const { data } = useData(source);
     return (data !== undefined && count(data)) || undefined;
   };
 }
 
-export const tiles: HomeTile[] = [
-  { route: 'Catalogue', label: 'home.newOrder', ...documentEmblems.newOrder },
-  {
-    route: 'Drafts',
-    label: 'ordering.drafts.title',
-    ...documentEmblems.draft,
-    useCount: counting(
-      drafts,
-      all => all.filter(draft => draft.lines.length > 0).length,
-    ),
-  },
-  {
-    route: 'Orders',
-    label: 'ordering.orders.title',
-    ...documentEmblems.order,
-    useCount: counting(openOrders, open => open.length),
-  },
-];
+export const tiles: HomeTile[] = [];

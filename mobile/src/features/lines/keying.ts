@@ -105,7 +105,8 @@ export class Keying {
 
   pressDigit(digit: string): void {
     const { entry } = this;
-    const kept = !entry || entry.selected || entry.text === '0' ? '' : entry.text;
+    const kept =
+      !entry || entry.selected || entry.text === '0' ? '' : entry.text;
     if (kept.length < mostDigits) this.type(kept + digit);
   }
 

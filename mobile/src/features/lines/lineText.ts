@@ -33,7 +33,8 @@ export function sumText(amount: Amount, sizes: PackSizes): string {
 
 /** "24 lines · 1,416 pieces" */
 export function totalsText(
-  of: readonly { pieces: number }[] | { lineCount: number; totalPieces: number },
+  of:
+    readonly { pieces: number }[] | { lineCount: number; totalPieces: number },
 ): string {
   const [count, pieces] =
     'lineCount' in of

@@ -3,7 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { Cell, ProgressBar, Section, Text } from '@/components';
 
 /** Stands above a list of products during the first load, when some may still be missing. */
-export function CatalogueLoad({ done, total }: { done: number; total: number }) {
+export function CatalogueLoad({
+  done,
+  total,
+}: {
+  done: number;
+  total: number;
+}) {
   const { t } = useTranslation();
   const label = total
     ? t('lines.loading.progress', { done, total })

@@ -72,8 +72,13 @@ const Keys = memo(function Keys({
   const { t } = useTranslation();
   const styles = useStyles();
   const useEntry = (test: (entry: NonNullable<Keying['entry']>) => boolean) =>
-    useSyncExternalStore(keying.subscribe, () => !!keying.entry && test(keying.entry));
-  const invalid = useEntry(entry => entry.touched && 'error' in readEntry(entry));
+    useSyncExternalStore(
+      keying.subscribe,
+      () => !!keying.entry && test(keying.entry),
+    );
+  const invalid = useEntry(
+    entry => entry.touched && 'error' in readEntry(entry),
+  );
   const hasLast = useEntry(({ item }) => !!item.usual);
   const hasOtherUnit = useEntry(({ item, unit }) =>
     item.rule.allowedUnits.some(other => other !== unit),
@@ -138,7 +143,9 @@ export function Keypad({ onLayout, ...props }: Props & { onLayout(): void }) {
     <View role="group" aria-label={t('lines.keypad.name')} onLayout={onLayout}>
       <TextInput
         ref={field}
-        aria-label={t('lines.quantityOf', { name: entry?.item.product.name })}
+        aria-label={t('lines.quantityOf', {
+          name: entry?.item.product.name ?? '',
+        })}
         value={!entry || entry.selected ? '' : entry.text}
         onChangeText={text => {
           if (/u$/i.test(text)) keying.switchUnit();

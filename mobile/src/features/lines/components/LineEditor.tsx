@@ -24,7 +24,10 @@ import { noMatches, ProductSearch } from './ProductSearch';
 import { type PageParts, QuantityPage } from './QuantityPage';
 import { QuantityRow } from './QuantityRow';
 
-interface Props<Data, Own extends Line> extends Omit<PageParts<Data>, 'toolbar'> {
+interface Props<Data, Own extends Line> extends Omit<
+  PageParts<Data>,
+  'toolbar'
+> {
   lines: readonly Own[];
   onChange: SaveChange;
   /**
@@ -74,7 +77,11 @@ export function LineEditor<Data, Own extends Line>({
     const removed = !change.amount && byProduct.get(change.product.id);
     await onChange(change);
     if (!removed) return;
-    const restore = { product: productOf(removed), amount: removed, seen: null };
+    const restore = {
+      product: productOf(removed),
+      amount: removed,
+      seen: null,
+    };
     notify(t('lines.removed', { name: removed.name }), {
       action: { label: t('common.undo'), onPress: () => save.current(restore) },
     });

@@ -29,7 +29,8 @@ export function ProductSearch({
   // Read afresh: a handheld scanner presses Enter before the list has caught up.
   async function pickOnlyMatch() {
     const filter = { ...assortment, search, categoryIds: [] };
-    const [first, second] = (await readNow(account, productList(filter, 2))) ?? [];
+    const [first, second] =
+      (await readNow(account, productList(filter, 2))) ?? [];
     const isExact = first?.sku.toLowerCase() === search.trim().toLowerCase();
     if (first && (isExact || !second)) onPick(first);
   }

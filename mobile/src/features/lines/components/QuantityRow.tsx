@@ -45,9 +45,15 @@ function detailOf(
   const parts =
     history && usual
       ? [
-          i18n.t('lines.last', beside({ unit: usual.lastUnit, qty: usual.lastQty })),
+          i18n.t(
+            'lines.last',
+            beside({ unit: usual.lastUnit, qty: usual.lastQty }),
+          ),
           usual.onOrderPieces > 0 &&
-            i18n.t('lines.onOrder', beside(amountOf(usual.onOrderPieces, product, unit))),
+            i18n.t(
+              'lines.onOrder',
+              beside(amountOf(usual.onOrderPieces, product, unit)),
+            ),
           amount && piecesText(pieces),
         ]
       : [amount ? sumText(amount, product) : product.sku];
@@ -80,8 +86,14 @@ export const QuantityRow = memo(function QuantityRow(props: Props) {
   const text = entry?.text ?? String(saved?.qty ?? '');
   const standing = entry?.touched ? undefined : fault;
   const error =
-    'error' in reading ? quantityErrorText(reading.error, unit, rule) : standing;
-  const detail = detailOf(props, 'amount' in reading ? reading.amount : null, unit);
+    'error' in reading
+      ? quantityErrorText(reading.error, unit, rule)
+      : standing;
+  const detail = detailOf(
+    props,
+    'amount' in reading ? reading.amount : null,
+    unit,
+  );
 
   return (
     <Row

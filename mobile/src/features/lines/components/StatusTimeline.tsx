@@ -16,15 +16,15 @@ interface Props {
 export function StatusTimeline({ events, course = [] }: Props) {
   const { t } = useTranslation();
   const time = useTime();
-  const steps = events.map(
-    ({ status, at, byName, note }): TimelineStep => ({
-      label: t(`common.statuses.${status as Status}`),
-      detail: [time.moment(at), byName, note].filter(Boolean).join(' · '),
-      state: endings.includes(status) ? 'stopped' : 'done',
-    }),
-  );
+  const steps = events.map(({ status, at, byName, note }): TimelineStep => ({
+    label: t(`common.statuses.${status as Status}`),
+    detail: [time.moment(at), byName, note].filter(Boolean).join(' · '),
+    state: endings.includes(status) ? 'stopped' : 'done',
+  }));
   const reached = course.findIndex(step => step === events.at(-1)?.status);
   const next = reached < 0 ? undefined : course[reached + 1];
   if (next) steps.push({ label: t(`common.statuses.${next}`), state: 'ahead' });
-  return steps.length > 0 && <Timeline title={t('common.status')} steps={steps} />;
+  return (
+    steps.length > 0 && <Timeline title={t('common.status')} steps={steps} />
+  );
 }
