@@ -12,8 +12,14 @@ config.cacheVersion = serverUrl;
 // A release with no HTTPS address would refuse to start: stop its build instead.
 const { getTransformOptions } = config.transformer;
 config.transformer.getTransformOptions = (entries, build, ...rest) => {
-  if (!build.dev && build.platform !== 'web' && !/^https:\/\/./.test(serverUrl)) {
-    throw new Error('A release needs EXPO_PUBLIC_SERVER_URL set to an https:// address.');
+  if (
+    !build.dev &&
+    build.platform !== 'web' &&
+    !/^https:\/\/./.test(serverUrl)
+  ) {
+    throw new Error(
+      'A release needs EXPO_PUBLIC_SERVER_URL set to an https:// address.',
+    );
   }
   return getTransformOptions(entries, build, ...rest);
 };

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Platform, View } from 'react-native';
+import { PixelRatio, Platform, View } from 'react-native';
 import { Picker as SystemPicker } from '@react-native-picker/picker';
 import { useTranslation } from 'react-i18next';
 
@@ -98,7 +98,7 @@ export function Picker<Value extends string | number>({
 const useStyles = makeStyles(({ colors }) => ({
   wheelItem: { color: colors.text },
   dropdown: {
-    width: 180,
+    width: 180 * Math.min(1.6, PixelRatio.getFontScale()),
     minHeight: size.touch,
     paddingHorizontal: space.md,
     borderWidth: 0,

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import type { ReactNode } from 'react';
 
 import { type IconName, size, space } from '@/theme';
@@ -176,9 +176,12 @@ export function ActionRow({ actions }: { actions: Actions }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
   main: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    // With large text, a wide control drops under the label.
+    flexBasis: 110 * PixelRatio.getFontScale(),
     minHeight: size.row,
     flexDirection: 'row',
     alignItems: 'center',

@@ -41,6 +41,7 @@ export function Stepper({
   const { fontScale } = useWindowDimensions();
   // A number cannot hold an empty or half-typed field, so the text is kept here.
   const [typed, setTyped] = useState<string>();
+  const wrong = invalid || Number.isNaN(parse(typed ?? ''));
   const current = parse(String(value)) || 0;
 
   function report(text: string) {
@@ -55,7 +56,7 @@ export function Stepper({
   }
 
   return (
-    <View style={[styles.stepper, invalid && styles.invalid]}>
+    <View style={[styles.stepper, wrong && styles.invalid]}>
       <IconButton
         icon="minus"
         tone="accent"
@@ -65,7 +66,7 @@ export function Stepper({
       />
       <Input
         aria-label={label}
-        aria-invalid={invalid}
+        aria-invalid={wrong}
         inputMode="numeric"
         enterKeyHint="done"
         selectTextOnFocus
