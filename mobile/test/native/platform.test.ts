@@ -12,6 +12,9 @@ import { photoForm } from '@/platform/upload';
 const mockKeystore = new Map();
 const mockFiles = new Map();
 
+// The preset mocks away Expo's patch of FormData, which a phone has.
+jest.unmock('expo/src/winter/FormData');
+
 jest.mock('react-native', () => {
   const native = jest.requireActual('react-native');
   native.NativeModules.RNKeychainManager = {
