@@ -157,7 +157,15 @@ const useStyles = makeStyles(({ colors, tones, dark }) => ({
     alignItems: 'center',
     paddingRight: space.xs,
   },
-  toolbar: { paddingTop: space.md, gap: space.xs },
+  // Overlaps the body's top margin, so that rows scroll away below a gap.
+  toolbar: {
+    zIndex: 1,
+    gap: space.xs,
+    paddingTop: space.md,
+    paddingBottom: space.sm,
+    marginBottom: -space.sm,
+    backgroundColor: colors.page,
+  },
   footer: {
     paddingTop: space.md,
     gap: space.sm,
