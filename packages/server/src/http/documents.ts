@@ -39,6 +39,7 @@ export async function listDocuments<
      where (${alias}.created_at, ${alias}.number) < ($1, $2) ${conditions.join(' ')}
      order by ${alias}.created_at desc, ${alias}.number desc limit $3`,
     values,
+    { prepare: false },
   );
   return paging.pageOf(rows, row => row.createdAt);
 }
