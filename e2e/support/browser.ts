@@ -69,3 +69,8 @@ export async function openFromMenu(page: Page, name: string) {
     .getByRole('button', { name, exact: true })
     .click();
 }
+
+/** Resolves once the service worker holds the app, so that a reload needs no connection. */
+export async function readyOffline(page: Page) {
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+}

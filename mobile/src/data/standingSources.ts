@@ -5,11 +5,19 @@ import type { Source } from './core/source';
 import { drafts } from './drafts';
 import { openOrders, orderList, usualItems } from './orders';
 import { schedule } from './schedule';
+import { writeOffList } from './writeOffs';
 
 const byRole: Record<Role, readonly Source<unknown>[]> = {
-  outlet: [categories, drafts, usualItems, openOrders, orderList({})],
+  outlet: [
+    categories,
+    drafts,
+    usualItems,
+    openOrders,
+    orderList({}),
+    writeOffList,
+  ],
   driver: [],
-  dc_manager: [],
+  dc_manager: [writeOffList],
 };
 
 /** What each poll keeps fresh whatever is on screen, so that it can be read offline. */

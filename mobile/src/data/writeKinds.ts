@@ -1,6 +1,7 @@
 import type { WriteKind } from '@/outbox/writeKind';
 
 import { draftEdits } from './draftEdits';
+import { newWriteOffs } from './writeOffs';
 
 /** Every kind of write that the outbox can hold. One that was ever released stays, so that its items drain. */
-export const writeKinds: readonly WriteKind[] = [draftEdits];
+export const writeKinds: readonly WriteKind[] = [draftEdits, newWriteOffs];

@@ -1,1 +1,27 @@
-export const writeOffs = {} as const;
+export const writeOffs = {
+  title: 'Write-offs',
+  one: 'Write-off',
+  new: 'New write-off',
+  resume: 'Continue write-off',
+  waiting: 'Write-off · {{lines}}',
+  waitingWithPhoto: 'Write-off · {{lines}}, photo',
+  empty: {
+    title: 'No write-offs yet',
+    outlet: 'Record stock that is damaged, expired or unsellable.',
+    manager: 'What your outlets write off shows here.',
+  },
+  outlet: 'Outlet',
+  recorded: 'Recorded',
+  recordedBy: '{{time}} · {{name}}',
+  form: {
+    reasonMissing: 'Choose a reason',
+    note: 'Note (optional)',
+    photo: 'Photo (optional)',
+    removePhoto: 'Remove photo',
+    final: 'A write-off cannot be changed once it is saved.',
+    save: 'Save write-off',
+    saved: 'Write-off saved',
+    discard: 'Discard write-off',
+    discardQuestion: 'Discard this write-off?',
+  },
+} as const;

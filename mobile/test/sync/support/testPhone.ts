@@ -96,6 +96,18 @@ export class TestPhone {
     await this.start();
   }
 
+  /** Airplane mode, which the system reports. Setting `online` is a network that fails unannounced. */
+  goOffline() {
+    this.online = false;
+    this.phone.connectionChanged(false);
+  }
+
+  async goOnline() {
+    this.online = true;
+    this.phone.connectionChanged(true);
+    await this.sync();
+  }
+
   async signIn(email) {
     await this.phone.signIn({ email, password: this.server.password });
     await this.sync();
