@@ -80,7 +80,7 @@ const shippedLines = oneLinePerProduct(
   }),
 );
 
-export const scannedCode = text(500).min(1);
+export const scannedCode = text(limits.codeCharacters).min(1);
 
 export const palletLimitRefusal = `At most ${limits.palletsPerDelivery} pallets a delivery`;
 

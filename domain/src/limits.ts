@@ -2,6 +2,7 @@
 export const limits = {
   linesPerDocument: 2_000,
   palletsPerDelivery: 200,
+  codeCharacters: 500,
   photoBytes: 5 * 1024 * 1024,
   photoPixels: 50_000_000,
   noteCharacters: 2_000,

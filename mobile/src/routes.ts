@@ -16,6 +16,7 @@ export type Routes = {
   // Lines and scanning
 
   // Receiving
+  Receipt: { id: string };
 
   // Sync and write-offs
   Waiting: undefined;

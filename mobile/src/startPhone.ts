@@ -1,4 +1,5 @@
 import { Phone } from '@/data/phone';
+import { loadDecoder } from '@/platform/camera/CodeCamera';
 import { onConnectionChange } from '@/platform/connection';
 import { onForegroundChange } from '@/platform/foreground';
 import { newId } from '@/platform/ids';
@@ -21,5 +22,6 @@ export async function startPhone(): Promise<Phone> {
   onConnectionChange(connected => phone.connectionChanged(connected));
   onForegroundChange(inFront => phone.setInFront(inFront));
   phone.setInFront(true);
+  loadDecoder();
   return phone;
 }

@@ -2,8 +2,10 @@ import type { Profile, Role } from '@outlet-link/domain';
 
 import { categories } from './catalogue';
 import type { Source } from './core/source';
+import { currentDeliveries } from './deliveries';
 import { drafts } from './drafts';
 import { openOrders, orderList, usualItems } from './orders';
+import { recentReceipts } from './receipts';
 import { schedule } from './schedule';
 import { writeOffList } from './writeOffs';
 
@@ -14,6 +16,8 @@ const byRole: Record<Role, readonly Source<unknown>[]> = {
     usualItems,
     openOrders,
     orderList({}),
+    currentDeliveries,
+    recentReceipts,
     writeOffList,
   ],
   driver: [],

@@ -1,7 +1,12 @@
 import type { WriteKind } from '@/outbox/writeKind';
 
 import { draftEdits } from './draftEdits';
+import { receiptWrites } from './receipts';
 import { newWriteOffs } from './writeOffs';
 
 /** Every kind of write that the outbox can hold. One that was ever released stays, so that its items drain. */
-export const writeKinds: readonly WriteKind[] = [draftEdits, newWriteOffs];
+export const writeKinds: readonly WriteKind[] = [
+  draftEdits,
+  receiptWrites,
+  newWriteOffs,
+];

@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import { AccountScreen } from '@/features/account/screens/AccountScreen';
 import { ChangePasswordScreen } from '@/features/account/screens/ChangePasswordScreen';
 import { HomeScreen } from '@/features/home/screens/HomeScreen';
+import { ReceiptScreen } from '@/features/receiving/screens/ReceiptScreen';
 import { SyncLogScreen } from '@/features/sync/screens/SyncLogScreen';
 import { WaitingItemScreen } from '@/features/sync/screens/WaitingItemScreen';
 import { WaitingScreen } from '@/features/sync/screens/WaitingScreen';
@@ -21,6 +22,7 @@ export const screens: {
   // Lines and scanning
 
   // Receiving
+  Receipt: ReceiptScreen,
 
   // Sync and write-offs
   Waiting: WaitingScreen,

@@ -1,3 +1,4 @@
+import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
 export function onForegroundChange(
@@ -7,4 +8,11 @@ export function onForegroundChange(
     listener(state === 'active'),
   );
   return () => subscription.remove();
+}
+
+export function useInFront(): boolean {
+  return useSyncExternalStore(
+    onForegroundChange,
+    () => AppState.currentState !== 'background',
+  );
 }

@@ -15,6 +15,21 @@ jest.mock('expo-crypto', () => ({
 }));
 jest.mock('react-native-vision-camera', () => ({
   VisionCamera: { requestCameraPermission: jest.fn(async () => true) },
+  Camera: jest.fn(() => null),
+  useCameraPermission: jest.fn(),
+  useCameraDevice: jest.fn(),
+  useObjectOutput: jest.fn(),
+  isScannedCode: jest.requireActual(
+    'react-native-vision-camera/src/isScannedObject',
+  ).isScannedCode,
+}));
+jest.mock('react-native-vision-camera-barcode-scanner', () => ({
+  useBarcodeScannerOutput: jest.fn(),
+}));
+jest.mock('react-native-haptic-feedback', () => ({ trigger: jest.fn() }));
+jest.mock('expo-audio', () => ({
+  setAudioModeAsync: jest.fn(async () => {}),
+  createAudioPlayer: jest.fn(),
 }));
 jest.mock('react-native-image-picker', () => ({
   launchCamera: jest.fn(),

@@ -1,1 +1,36 @@
-export const receiving = {} as const;
+export const receiving = {
+  title: 'Receiving',
+  number: '{{count, number}}',
+  pallet: 'Pallet {{position}}',
+  asExpected: 'As expected',
+  viewReceipt: 'View receipt',
+  differences: {
+    title: 'Differences',
+    short: '{{amount}} short',
+    extra: '{{amount}} extra',
+    damaged: '{{amount}} damaged',
+  },
+  line: {
+    asExpected: '{{received, number}} of {{expected}}',
+    counted: 'Expected {{expected}} · received {{received, number}}',
+    ordered: '{{counts}} · ordered {{ordered}}',
+  },
+  receipt: {
+    title: 'Receipt',
+    for: 'Receipt for {{delivery}}',
+    delivery: 'Delivery',
+    order: 'Order',
+    transfer: 'Transfer',
+    outlet: 'Outlet',
+    made: '{{moment}} · {{session}} session',
+    by: 'Received by {{name}}',
+    arrived: 'Reached the server',
+    pallets: 'Pallets',
+    palletCount: '{{received}} of {{total}} received',
+    missingPallets: 'Missing pallets',
+    faultless: 'Everything arrived as expected.',
+    waiting: 'Saved on this phone. It is sent as soon as there is a signal.',
+    refused: 'This receipt was not accepted',
+    kept: '{{reason}}\nYour counts stay on this phone until you delete them.',
+  },
+} as const;

@@ -1,1 +1,25 @@
-export const scanning = {} as const;
+export const scanning = {
+  viewfinder: 'Camera',
+  typeCode: 'Type code',
+  useCamera: 'Use camera',
+  submit: 'Enter',
+  torchOn: 'Turn the torch on',
+  torchOff: 'Turn the torch off',
+  denied: 'The camera is not allowed. Type the code instead.',
+  unavailable: 'No camera is available. Type the code instead.',
+  openSettings: 'Open Settings',
+  tryCamera: 'Try the camera again',
+  browserSettings: {
+    title: 'Allow the camera',
+    steps:
+      'Tap the icon beside this page’s address, open its settings and set Camera to Allow. There is no need to reload.',
+  },
+  labels: { field: 'Code', example: 'As printed under the QR code' },
+  products: {
+    title: 'Scan a barcode',
+    hint: 'Point at the product’s barcode',
+    field: 'Barcode',
+    example: 'The digits under the bars',
+    unknown: 'No product has the barcode {{code}}',
+  },
+} as const;

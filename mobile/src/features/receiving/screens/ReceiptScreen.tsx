@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+
+import { isDifference } from '@outlet-link/domain';
+
+import { ListPage, StatusChip } from '@/components';
+import { useData } from '@/data/hooks';
+import { receiptDetail, type ShownReceipt } from '@/data/receipts';
+import type { ScreenProps } from '@/routes';
+
+import { CountedLine } from '../components/CountedLine';
+import { ReceiptHead } from '../components/ReceiptHead';
+import { lineSections } from '../lineSections';
+
+function statusOf({ queued }: ShownReceipt) {
+  if (!queued) return 'received';
+  return queued.problem ? 'failed' : 'waiting';
+}
+
+export function ReceiptScreen({ route }: ScreenProps<'Receipt'>) {
+  const { t } = useTranslation();
+  const query = useData(receiptDetail(route.params.id));
+  return (
+    <ListPage
+      title={query.data?.number ?? t('receiving.receipt.title')}
+      query={query}
+      actions={receipt => <StatusChip status={statusOf(receipt)} />}
+      above={receipt => <ReceiptHead receipt={receipt} />}
+      sections={({ lines }) => lineSections(lines, isDifference, t)}
+      keyOf={line => line.productId}
+      renderItem={line => <CountedLine line={line} />}
+    />
+  );
+}

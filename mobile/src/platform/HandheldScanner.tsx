@@ -1,0 +1,42 @@
+import { useEffect, useRef } from 'react';
+import { StyleSheet, TextInput } from 'react-native';
+
+import { useInFront } from './foreground';
+
+/**
+ * Hears a scanner that types a code and presses Enter. A phone gives key presses
+ * only to a focused field, so this is an unseen one that opens no keyboard.
+ */
+export function HandheldScanner({ onCode }: { onCode(code: string): void }) {
+  const field = useRef<TextInput>(null);
+  const inFront = useInFront();
+  useEffect(() => {
+    if (inFront) field.current?.focus();
+  }, [inFront]);
+  return (
+    <TextInput
+      ref={field}
+      testID="handheld-scanner"
+      aria-hidden
+      showSoftInputOnFocus={false}
+      caretHidden
+      autoCapitalize="none"
+      autoComplete="off"
+      autoCorrect={false}
+      submitBehavior="submit"
+      onSubmitEditing={({ nativeEvent: { text } }) => {
+        field.current?.clear();
+        onCode(text);
+      }}
+      // A tap on a list takes the focus away. Another field may keep it.
+      onBlur={() => {
+        if (!TextInput.State.currentlyFocusedInput()) field.current?.focus();
+      }}
+      style={styles.unseen}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  unseen: { position: 'absolute', width: 1, height: 1, opacity: 0 },
+});

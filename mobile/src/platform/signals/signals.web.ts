@@ -1,0 +1,28 @@
+import { sampleRate, samplesOf, type Signal } from './sounds';
+
+/** Milliseconds on, off, on. */
+const vibrations: Record<Signal, number[]> = {
+  accepted: [60],
+  duplicate: [60, 80, 60],
+  wrong: [450],
+};
+
+let speaker: AudioContext | undefined;
+
+/** Opening the speaker is slow, so it is done ahead of the first scan. */
+export function prepareSignals(): AudioContext {
+  return (speaker ??= new AudioContext());
+}
+
+export function giveSignal(signal: Signal): void {
+  // Safari has no vibration.
+  navigator.vibrate?.(vibrations[signal]);
+  const context = prepareSignals();
+  if (context.state !== 'running') void context.resume();
+  const samples = samplesOf(signal);
+  const buffer = new AudioBuffer({ length: samples.length, sampleRate });
+  buffer.copyToChannel(samples, 0);
+  const sound = new AudioBufferSourceNode(context, { buffer });
+  sound.connect(context.destination);
+  sound.start();
+}
