@@ -13,6 +13,7 @@ const wrongYear = 'Expected a year from 2000 to 2999';
 export const date = z.iso.date().refine(thisMillennium, wrongYear);
 export const instant = z.iso
   .datetime({ offset: true })
+  .regex(/:\d\d(\.\d{1,9})?(Z|[+-](0\d|1[0-4]):\d\d)$/, 'Expected a real time')
   .refine(thisMillennium, wrongYear);
 
 // PostgreSQL can store neither NUL nor half of a surrogate pair.

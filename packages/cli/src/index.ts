@@ -55,6 +55,18 @@ program
   .option('--to <date>', 'documents made on or before this day (UTC)')
   .action(exportTable);
 
+program
+  .command('move-to-postgres')
+  .description('copy the embedded database in DATA_DIR into DATABASE_URL')
+  .action(async () => {
+    const { moveToPostgres, readSettings } =
+      await import('@outlet-link/server');
+    const rows = await moveToPostgres(readSettings(process.env));
+    console.log(
+      `Copied ${rows} rows. Serve with the same DATA_DIR and DATABASE_URL.`,
+    );
+  });
+
 const account = program
   .command('account')
   .description("reset, disable or enable a person's account");

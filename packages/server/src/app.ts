@@ -3,7 +3,12 @@ import { randomUUID } from 'node:crypto';
 import compress from '@fastify/compress';
 import etag from '@fastify/etag';
 import swagger from '@fastify/swagger';
-import Fastify, { type FastifyInstance, LogController } from 'fastify';
+import Fastify, {
+  type FastifyInstance,
+  type FastifyReply,
+  type FastifyRequest,
+  LogController,
+} from 'fastify';
 import {
   jsonSchemaTransform,
   validatorCompiler,
@@ -96,6 +101,16 @@ export async function buildApp(
   options: AppOptions = {},
 ): Promise<{ app: FastifyInstance; services: Services }> {
   const { settings, clock } = base;
+  function greet(
+    request: FastifyRequest,
+    reply: FastifyReply,
+    done: () => void,
+  ) {
+    request.arrivedAt = clock();
+    reply.header(headerNames.serverTime, request.arrivedAt.toISOString());
+    reply.header('cache-control', 'no-store');
+    setSecurityHeaders(request.raw, reply.raw, done);
+  }
   const app = Fastify({
     logger: { level: settings.logLevel, stream: options.logStream },
     logController: new LogController({ disableRequestLogging: true }),
@@ -104,7 +119,8 @@ export async function buildApp(
     bodyLimit: 2 * 1024 * 1024,
     requestTimeout: 10 * minute,
     return503OnClosing: false,
-    frameworkErrors: sendProblem,
+    frameworkErrors: (error, request, reply) =>
+      greet(request, reply, () => sendProblem(error, request, reply)),
   });
   const services = { ...base, log: app.log };
 
@@ -115,12 +131,7 @@ export async function buildApp(
     sendProblem(notFound('address'), request, reply),
   );
   app.decorateRequest('arrivedAt');
-  app.addHook('onRequest', (request, reply, done) => {
-    request.arrivedAt = clock();
-    reply.header(headerNames.serverTime, request.arrivedAt.toISOString());
-    reply.header('cache-control', 'no-store');
-    setSecurityHeaders(request.raw, reply.raw, () => done());
-  });
+  app.addHook('onRequest', greet);
   logRequests(app);
 
   await app.register(compress, {

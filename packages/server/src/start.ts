@@ -33,11 +33,7 @@ export interface RunningServer {
 }
 
 function openDatabase({ databaseUrl, dataDir }: Settings) {
-  return databaseUrl
-    ? connectPostgres(databaseUrl)
-    : openEmbedded(dataDir, error =>
-        process.emitWarning(`Database upkeep failed: ${String(error)}`),
-      );
+  return databaseUrl ? connectPostgres(databaseUrl) : openEmbedded(dataDir);
 }
 
 async function claimDatabase(services: Services, { seedDemo }: StartOptions) {

@@ -1,0 +1,41 @@
+import { existsSync } from 'node:fs';
+
+import { copyDatabase } from './db/copy';
+import { embeddedFolder, openEmbedded } from './db/embedded';
+import { lockStartup, migrate } from './db/migrate';
+import { connectPostgres } from './db/postgres';
+import type { Settings } from './settings';
+import { StartupError } from './startupError';
+
+/**
+ * Copies the embedded database into an unused PostgreSQL one, all or nothing,
+ * and gives the number of rows. The embedded database keeps its data.
+ */
+export async function moveToPostgres({
+  dataDir,
+  databaseUrl,
+}: Settings): Promise<number> {
+  if (!databaseUrl) {
+    throw new StartupError('Set DATABASE_URL to the database to move into');
+  }
+  if (!existsSync(embeddedFolder(dataDir))) {
+    throw new StartupError(`There is no embedded database in ${dataDir}`);
+  }
+  const embedded = await openEmbedded(dataDir);
+  const postgres = connectPostgres(databaseUrl);
+  try {
+    await migrate(embedded);
+    await migrate(postgres);
+    return await postgres.transaction(async to => {
+      await lockStartup(to);
+      if ((await to.query('select from locations limit 1')).length > 0) {
+        throw new StartupError(
+          'The database at DATABASE_URL already holds a chain',
+        );
+      }
+      return embedded.transaction(from => copyDatabase(from, to));
+    });
+  } finally {
+    await Promise.all([embedded.close(), postgres.close()]);
+  }
+}
