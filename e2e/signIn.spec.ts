@@ -75,7 +75,7 @@ test('a password is changed, and signing out leaves nothing that works', async (
   await change(server.password, 'too short');
   await expect(shown(page, 'At least 12 characters')).toBeVisible();
   await change(server.password, 'qwertyqwerty');
-  await expect(shown(page, /common/)).toBeVisible();
+  await expect(shown(page, 'too easy to guess')).toBeVisible();
   await expectAccessible(page);
   await change(server.password, chosen);
   await expect(shown(page, 'Password changed')).toBeVisible();
