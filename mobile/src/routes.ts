@@ -22,6 +22,9 @@ export type Routes = {
   Waiting: undefined;
   WaitingItem: { seq: number };
   SyncLog: undefined;
+  WriteOffs: undefined;
+  WriteOff: { id: string };
+  NewWriteOff: undefined;
 
   // Transfers and returns
 

@@ -50,9 +50,13 @@ export const waitingEntries = localSource(
 );
 
 /** Null for an item without one. */
-export function waitingPhoto(seq: number): Source<Uint8Array | null> {
-  return localSource(`waiting photo ${seq}`, [outboxTopic], (sql, { outbox }) =>
-    outbox.store.photoOf(sql, seq),
+export function waitingPhoto(
+  seq: number | undefined,
+): Source<Uint8Array | null> {
+  return localSource(
+    `waiting photo ${seq}`,
+    [outboxTopic],
+    async (sql, { outbox }) => (seq ? outbox.store.photoOf(sql, seq) : null),
   );
 }
 

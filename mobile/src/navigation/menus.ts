@@ -1,11 +1,17 @@
 import type { TextKey } from '@/i18n';
 import type { PlainRoute } from '@/routes';
-import type { Emblem } from '@/theme';
+import { documentEmblems, type Emblem } from '@/theme';
 
 export interface MenuEntry extends Emblem {
   route: PlainRoute;
   label: TextKey;
 }
+
+const writeOffs: MenuEntry = {
+  route: 'WriteOffs',
+  label: 'writeOffs.title',
+  ...documentEmblems.writeOff,
+};
 
 const outlet: MenuEntry[] = [
   {
@@ -14,11 +20,12 @@ const outlet: MenuEntry[] = [
     icon: 'home-outline',
     iconTone: 'accent',
   },
+  writeOffs,
 ];
 
 const driver: MenuEntry[] = [];
 
-const dcManager: MenuEntry[] = [];
+const dcManager: MenuEntry[] = [writeOffs];
 
 /** The drawer of each role. A role's first entry is its home. */
 export const menus = { outlet, driver, dc_manager: dcManager };

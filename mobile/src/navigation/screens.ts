@@ -7,6 +7,9 @@ import { ReceiptScreen } from '@/features/receiving/screens/ReceiptScreen';
 import { SyncLogScreen } from '@/features/sync/screens/SyncLogScreen';
 import { WaitingItemScreen } from '@/features/sync/screens/WaitingItemScreen';
 import { WaitingScreen } from '@/features/sync/screens/WaitingScreen';
+import { NewWriteOffScreen } from '@/features/write-offs/screens/NewWriteOffScreen';
+import { WriteOffScreen } from '@/features/write-offs/screens/WriteOffScreen';
+import { WriteOffsScreen } from '@/features/write-offs/screens/WriteOffsScreen';
 import type { Routes, ScreenProps } from '@/routes';
 
 export const screens: {
@@ -28,6 +31,9 @@ export const screens: {
   Waiting: WaitingScreen,
   WaitingItem: WaitingItemScreen,
   SyncLog: SyncLogScreen,
+  WriteOffs: WriteOffsScreen,
+  WriteOff: WriteOffScreen,
+  NewWriteOff: NewWriteOffScreen,
 
   // Transfers and returns
 

@@ -2,7 +2,7 @@ import type { Source } from '@/data/core/source';
 import { useData } from '@/data/hooks';
 import type { TextKey } from '@/i18n';
 import type { PlainRoute } from '@/routes';
-import { type Emblem } from '@/theme';
+import { documentEmblems, type Emblem } from '@/theme';
 
 export interface HomeTile extends Emblem {
   route: PlainRoute;
@@ -21,4 +21,6 @@ export function counting<Data>(
   };
 }
 
-export const tiles: HomeTile[] = [];
+export const tiles: HomeTile[] = [
+  { route: 'WriteOffs', label: 'writeOffs.title', ...documentEmblems.writeOff },
+];

@@ -12,7 +12,7 @@ export const writeOffs = {
   },
   outlet: 'Outlet',
   recorded: 'Recorded',
-  recordedBy: '{{time}} · {{name}}',
+  by: 'By',
   form: {
     reasonMissing: 'Choose a reason',
     note: 'Note (optional)',
