@@ -141,7 +141,7 @@ export async function prepareRequests(server: TestServer) {
     writeOff: named(writeOff),
     return: named(await approvedReturn()),
     transfer: named(transfer),
-    incomingOrders: { query: { status: 'submitted' } },
+    incomingOrders: { query: { stage: 'to_accept' } },
     importTable: table,
     importTableWithProgress: table,
     uploadProductPhoto: { upload: picture },

@@ -97,6 +97,7 @@ export function connectPostgres(connectionString: string): Database {
     connectionTimeoutMillis: 10_000,
     idleTimeoutMillis: 60_000,
     keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
     pipeline: true,
     application_name: 'outlet-link',
     // Compiling a plan costs more than any of our queries takes to run.
