@@ -447,6 +447,8 @@ CREATE INDEX "deliveries_by_order" ON "deliveries" USING btree ("order_id");--> 
 CREATE INDEX "deliveries_by_transfer" ON "deliveries" USING btree ("to_id") WHERE to_id is not null;--> statement-breakpoint
 CREATE INDEX "deliveries_by_outlet" ON "deliveries" USING btree ("location_id","created_at","number");--> statement-breakpoint
 CREATE INDEX "deliveries_by_dc" ON "deliveries" USING btree ("dc_id","created_at","number");--> statement-breakpoint
+CREATE INDEX "deliveries_by_status" ON "deliveries" USING btree ("dc_id","status","created_at","number");--> statement-breakpoint
+CREATE INDEX "deliveries_by_date" ON "deliveries" USING btree ("dc_id","date");--> statement-breakpoint
 CREATE INDEX "deliveries_by_creation" ON "deliveries" USING btree ("created_at","number");--> statement-breakpoint
 CREATE INDEX "deliveries_by_driver" ON "deliveries" USING btree ("driver_id","date");--> statement-breakpoint
 CREATE INDEX "deliveries_by_receipt" ON "deliveries" USING btree ("location_id","receipt_created_at");--> statement-breakpoint
@@ -459,7 +461,7 @@ CREATE INDEX "orders_by_outlet" ON "orders" USING btree ("location_id","submitte
 CREATE INDEX "orders_by_dc" ON "orders" USING btree ("dc_id","submitted_at","number") WHERE submitted_at is not null;--> statement-breakpoint
 CREATE INDEX "orders_by_submit" ON "orders" USING btree ("submitted_at","number") WHERE submitted_at is not null;--> statement-breakpoint
 CREATE INDEX "orders_by_delivery_date" ON "orders" USING btree ("dc_id","delivery_date") WHERE submitted_at is not null;--> statement-breakpoint
-CREATE INDEX "open_orders_by_dc" ON "orders" USING btree ("dc_id","status") WHERE status in ('submitted', 'accepted', 'picking', 'dispatched');--> statement-breakpoint
+CREATE INDEX "open_orders_by_dc" ON "orders" USING btree ("dc_id","submitted_at","number") WHERE status in ('submitted', 'accepted', 'picking', 'dispatched');--> statement-breakpoint
 CREATE INDEX "receipts_by_outlet" ON "receipts" USING btree ("location_id","created_at","number");--> statement-breakpoint
 CREATE INDEX "receipts_by_dc" ON "receipts" USING btree ("dc_id","created_at","number");--> statement-breakpoint
 CREATE INDEX "receipts_by_creation" ON "receipts" USING btree ("created_at","number");--> statement-breakpoint

@@ -86,7 +86,7 @@ export const orders = pgTable(
       .on(t.dcId, t.deliveryDate)
       .where(sql`submitted_at is not null`),
     index('open_orders_by_dc')
-      .on(t.dcId, t.status)
+      .on(t.dcId, t.submittedAt, t.number)
       .where(sql`status in ('submitted', 'accepted', 'picking', 'dispatched')`),
     check('order_channel_is_known', isOneOf(t.channel, orderChannels)),
     check('order_status_is_known', isOneOf(t.status, orderStatuses)),
