@@ -84,6 +84,8 @@ export const scannedCode = text(limits.codeCharacters).min(1);
 
 export const palletLimitRefusal = `At most ${limits.palletsPerDelivery} pallets a delivery`;
 
+export const lastStop = 9_999;
+
 export const deliveryPlan = z
   .object({
     orderId: id.nullish(),
@@ -91,7 +93,7 @@ export const deliveryPlan = z
     driverId: id.nullish(),
     date: date.optional(),
     slot: slot.optional(),
-    stopSeq: z.int().min(0).max(9_999).optional(),
+    stopSeq: z.int().min(0).max(lastStop).optional(),
     partial: z.boolean().optional(),
     /** By default all that is not yet shipped. When given, a product left out ships 0. */
     lines: shippedLines.optional(),

@@ -4,6 +4,8 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+import type { OrderChannel, OrderStage } from '@outlet-link/domain';
+
 /** Every screen's name, with its parameters. */
 export type Routes = {
   // Account
@@ -27,10 +29,26 @@ export type Routes = {
   NewWriteOff: undefined;
 
   // Transfers and returns
+  Transfers: undefined;
+  Transfer: { id: string };
+  Returns: undefined;
+  NewReturn: undefined;
+  Return: { id: string };
+  ReturnQueue: { status: 'requested' | 'approved' | 'collected' } | undefined;
 
   // Driving
+  Deliveries: undefined;
+  Stop: { key: string };
 
   // DC
+  Dashboard: undefined;
+  IncomingOrders:
+    { stage: OrderStage | 'all'; channel?: OrderChannel } | undefined;
+  IncomingOrder: { id: string };
+  PlanDelivery: { orderId: string } | { toId: string };
+  Dispatches: undefined;
+  Dispatch: { id: string };
+  Receipts: undefined;
 };
 
 /** The screens that open with no parameters. */

@@ -8,7 +8,7 @@ export { FieldError } from './FieldError';
 export { type Chrome, ChromeContext, useGutter } from './Frame';
 export { Icon } from './Icon';
 export { KitProvider } from './KitProvider';
-export type { ListSection } from './listEntries';
+export { type ListSection, sectionsBy } from './listEntries';
 export { GroupedList, type ListHandle, ListPage } from './ListPage';
 export { Banner, Notice } from './Notice';
 export { Page } from './Page';

@@ -4,6 +4,21 @@ export interface ListSection<Item> {
   items: readonly Item[];
 }
 
+/** One section for each title, in the order in which the titles first appear. */
+export function sectionsBy<Item>(
+  items: readonly Item[],
+  titleOf: (item: Item) => string,
+): ListSection<Item>[] {
+  const byTitle = new Map<string, Item[]>();
+  for (const item of items) {
+    const title = titleOf(item);
+    const group = byTitle.get(title);
+    if (group) group.push(item);
+    else byTitle.set(title, [item]);
+  }
+  return [...byTitle].map(([title, group]) => ({ title, items: group }));
+}
+
 /** One slice of a grouped list: a heading, a line of items or a footnote. */
 export type ListEntry<Item> =
   | { kind: 'title' | 'footer'; key: string; text: string }

@@ -2,11 +2,15 @@ import type { Profile, Role } from '@outlet-link/domain';
 
 import { categories } from './catalogue';
 import type { Source } from './core/source';
+import { dashboard } from './dc';
 import { currentDeliveries } from './deliveries';
 import { drafts } from './drafts';
 import { openOrders, orderList, usualItems } from './orders';
 import { recentReceipts } from './receipts';
+import { outletReturns } from './returnWrites';
 import { schedule } from './schedule';
+import { stops } from './stops';
+import { transferViews } from './transfers';
 import { writeOffList } from './writeOffs';
 
 const byRole: Record<Role, readonly Source<unknown>[]> = {
@@ -18,10 +22,13 @@ const byRole: Record<Role, readonly Source<unknown>[]> = {
     orderList({}),
     currentDeliveries,
     recentReceipts,
+    transferViews.incoming,
+    transferViews.outgoing,
+    outletReturns,
     writeOffList,
   ],
-  driver: [],
-  dc_manager: [writeOffList],
+  driver: [stops],
+  dc_manager: [dashboard, writeOffList],
 };
 
 /** What each poll keeps fresh whatever is on screen, so that it can be read offline. */

@@ -8,9 +8,11 @@ import { SyncBanner, SyncButton } from '@/features/sync/components/SyncStatus';
 import { useAppState } from '@/state/store';
 
 import { AppNavigator } from './AppNavigator';
+import { usePush } from './usePush';
 
 function SignedIn({ profile }: { profile: Profile }) {
   const signOut = useSignOut();
+  usePush();
   return (
     <AppNavigator
       role={profile.role}

@@ -7,6 +7,12 @@ export interface MenuEntry extends Emblem {
   label: TextKey;
 }
 
+const transfers: MenuEntry = {
+  route: 'Transfers',
+  label: 'transfers.title',
+  ...documentEmblems.transfer,
+};
+
 const writeOffs: MenuEntry = {
   route: 'WriteOffs',
   label: 'writeOffs.title',
@@ -20,12 +26,37 @@ const outlet: MenuEntry[] = [
     icon: 'home-outline',
     iconTone: 'accent',
   },
+  transfers,
+  { route: 'Returns', label: 'returns.title', ...documentEmblems.return },
   writeOffs,
 ];
 
-const driver: MenuEntry[] = [];
+const driver: MenuEntry[] = [
+  { route: 'Deliveries', label: 'driving.title', ...documentEmblems.delivery },
+];
 
-const dcManager: MenuEntry[] = [writeOffs];
+const dcManager: MenuEntry[] = [
+  {
+    route: 'Dashboard',
+    label: 'dc.dashboard.title',
+    icon: 'view-dashboard-outline',
+    iconTone: 'accent',
+  },
+  {
+    route: 'IncomingOrders',
+    label: 'dc.orders.title',
+    ...documentEmblems.order,
+  },
+  {
+    route: 'Dispatches',
+    label: 'dc.deliveries.title',
+    ...documentEmblems.delivery,
+  },
+  { route: 'Receipts', label: 'dc.receipts.title', ...documentEmblems.receipt },
+  transfers,
+  { route: 'ReturnQueue', label: 'returns.title', ...documentEmblems.return },
+  writeOffs,
+];
 
 /** The drawer of each role. A role's first entry is its home. */
 export const menus = { outlet, driver, dc_manager: dcManager };

@@ -2,11 +2,26 @@ import type { ComponentType } from 'react';
 
 import { AccountScreen } from '@/features/account/screens/AccountScreen';
 import { ChangePasswordScreen } from '@/features/account/screens/ChangePasswordScreen';
+import { DashboardScreen } from '@/features/dc/screens/DashboardScreen';
+import { DispatchesScreen } from '@/features/dc/screens/DispatchesScreen';
+import { DispatchScreen } from '@/features/dc/screens/DispatchScreen';
+import { IncomingOrderScreen } from '@/features/dc/screens/IncomingOrderScreen';
+import { IncomingOrdersScreen } from '@/features/dc/screens/IncomingOrdersScreen';
+import { PlanDeliveryScreen } from '@/features/dc/screens/PlanDeliveryScreen';
+import { ReceiptsScreen } from '@/features/dc/screens/ReceiptsScreen';
+import { DeliveriesScreen } from '@/features/driving/screens/DeliveriesScreen';
+import { StopScreen } from '@/features/driving/screens/StopScreen';
 import { HomeScreen } from '@/features/home/screens/HomeScreen';
 import { ReceiptScreen } from '@/features/receiving/screens/ReceiptScreen';
+import { NewReturnScreen } from '@/features/returns/screens/NewReturnScreen';
+import { ReturnQueueScreen } from '@/features/returns/screens/ReturnQueueScreen';
+import { ReturnScreen } from '@/features/returns/screens/ReturnScreen';
+import { ReturnsScreen } from '@/features/returns/screens/ReturnsScreen';
 import { SyncLogScreen } from '@/features/sync/screens/SyncLogScreen';
 import { WaitingItemScreen } from '@/features/sync/screens/WaitingItemScreen';
 import { WaitingScreen } from '@/features/sync/screens/WaitingScreen';
+import { TransferScreen } from '@/features/transfers/screens/TransferScreen';
+import { TransfersScreen } from '@/features/transfers/screens/TransfersScreen';
 import { NewWriteOffScreen } from '@/features/write-offs/screens/NewWriteOffScreen';
 import { WriteOffScreen } from '@/features/write-offs/screens/WriteOffScreen';
 import { WriteOffsScreen } from '@/features/write-offs/screens/WriteOffsScreen';
@@ -36,8 +51,23 @@ export const screens: {
   NewWriteOff: NewWriteOffScreen,
 
   // Transfers and returns
+  Transfers: TransfersScreen,
+  Transfer: TransferScreen,
+  Returns: ReturnsScreen,
+  NewReturn: NewReturnScreen,
+  Return: ReturnScreen,
+  ReturnQueue: ReturnQueueScreen,
 
   // Driving
+  Deliveries: DeliveriesScreen,
+  Stop: StopScreen,
 
   // DC
+  Dashboard: DashboardScreen,
+  IncomingOrders: IncomingOrdersScreen,
+  IncomingOrder: IncomingOrderScreen,
+  PlanDelivery: PlanDeliveryScreen,
+  Dispatches: DispatchesScreen,
+  Dispatch: DispatchScreen,
+  Receipts: ReceiptsScreen,
 };

@@ -30,6 +30,11 @@ export class Poller {
   /** Brings everything up to date. Never rejects. */
   readonly poll = oneAtATime(() => this.round());
 
+  /** Brings up to date only what shows one kind of document. Never rejects. */
+  async refreshAbout(kind: string): Promise<void> {
+    await this.refreshEach(({ topics }) => topics.includes(kind));
+  }
+
   /** Adds what is on screen to each poll, until the returned function is called. */
   watch(source: Source<unknown>): () => void {
     const entry = { ...source };
@@ -72,22 +77,27 @@ export class Poller {
     account.outbox.sender.wake();
     // Not awaited: lists must go on updating during a long first load.
     void this.attempt(() => syncCatalogue(account));
-    const sources = new Map(
-      [...this.onScreen, ...this.standing].map(source => [
-        source.origin,
-        source,
-      ]),
-    );
-    const outcomes = await Promise.all(
-      [...sources.values()].map(source =>
-        this.attempt(async () => source.refresh?.(account)),
-      ),
-    );
+    const outcomes = await this.refreshEach(() => true);
     const due = Math.abs(account.now() - this.prunedAt) > pruneEveryMs;
     if (due && outcomes.every(Boolean)) {
       this.prunedAt = account.now();
       await this.attempt(() => pruneStoredLists(account));
     }
+  }
+
+  private refreshEach(
+    wanted: (source: Source<unknown>) => boolean,
+  ): Promise<boolean[]> {
+    const sources = new Map(
+      [...this.onScreen, ...this.standing]
+        .filter(wanted)
+        .map(source => [source.origin, source]),
+    );
+    return Promise.all(
+      [...sources.values()].map(source =>
+        this.attempt(async () => source.refresh?.(this.account)),
+      ),
+    );
   }
 
   private async attempt(work: () => Promise<void>): Promise<boolean> {

@@ -4,6 +4,7 @@ export {
   useAccount,
   useOffline,
   usePhone,
+  usePosting,
   useProfile,
 } from './PhoneProvider';
 export { type DataQuery, useData } from './useData';

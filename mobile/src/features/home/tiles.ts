@@ -1,5 +1,8 @@
 import type { Source } from '@/data/core/source';
 import { useData } from '@/data/hooks';
+import { isOpenReturn } from '@/data/returns';
+import { outletReturns } from '@/data/returnWrites';
+import { isUnderWay, transferViews } from '@/data/transfers';
 import type { TextKey } from '@/i18n';
 import type { PlainRoute } from '@/routes';
 import { documentEmblems, type Emblem } from '@/theme';
@@ -22,5 +25,20 @@ export function counting<Data>(
 }
 
 export const tiles: HomeTile[] = [
+  {
+    route: 'Transfers',
+    label: 'transfers.title',
+    ...documentEmblems.transfer,
+    useCount: counting(
+      transferViews.incoming,
+      all => all.filter(isUnderWay).length,
+    ),
+  },
+  {
+    route: 'Returns',
+    label: 'returns.title',
+    ...documentEmblems.return,
+    useCount: counting(outletReturns, all => all.filter(isOpenReturn).length),
+  },
   { route: 'WriteOffs', label: 'writeOffs.title', ...documentEmblems.writeOff },
 ];

@@ -1,1 +1,42 @@
-export const driving = {} as const;
+export const driving = {
+  title: 'Deliveries',
+  empty: {
+    title: 'No deliveries today',
+    message: 'Your stops appear here once the DC has planned them.',
+  },
+  stop: 'Stop',
+  stopNumber: 'Stop {{number}}',
+  deliveries_one: '{{count}} delivery',
+  deliveries_other: '{{count}} deliveries',
+  returns_one: '{{count}} return to collect',
+  returns_other: '{{count}} returns to collect',
+  gone: {
+    title: 'Nothing goes here any more',
+    message: 'The DC has taken this stop off your round.',
+  },
+  transfer: 'Transfer',
+  pallet: 'Pallet {{position}} of {{count}}',
+  receivedBy: 'Received by {{name}}',
+  returnsTitle: 'Returns to collect',
+  mark: { departed: 'Departed', delivered: 'Delivered', failed: 'Failed' },
+  markStop: {
+    departed_one: 'Mark departed',
+    departed_other: 'All departed',
+    delivered_one: 'Mark delivered',
+    delivered_other: 'All delivered',
+    failed_one: 'Mark failed',
+    failed_other: 'All failed',
+  },
+  moved: {
+    departed: '{{number}} departed',
+    delivered: '{{number}} delivered',
+    failed: '{{number}} failed',
+  },
+  confirmDelivered: {
+    title: 'Handed over at {{outlet}}?',
+    message: '{{load}}. This cannot be undone.',
+    confirm: 'Yes, delivered',
+  },
+  failTitle: 'Why could it not be delivered?',
+  failMessage: 'The DC will see your reason.',
+} as const;

@@ -5,7 +5,12 @@ import type { StatusEvent } from '@outlet-link/domain';
 import { type Status, Timeline, type TimelineStep } from '@/components';
 import { useTime } from '@/data/hooks';
 
-const endings: readonly string[] = ['cancelled', 'rejected', 'failed', 'void'];
+const endings: readonly string[] = [
+  'cancelled',
+  'rejected',
+  'failed',
+  'voided',
+];
 
 interface Props {
   events: readonly StatusEvent[];
@@ -17,7 +22,9 @@ export function StatusTimeline({ events, course = [] }: Props) {
   const { t } = useTranslation();
   const time = useTime();
   const steps = events.map(({ status, at, byName, note }): TimelineStep => ({
-    label: t(`common.statuses.${status as Status}`),
+    label: t(
+      `common.statuses.${status === 'voided' ? 'void' : (status as Status)}`,
+    ),
     detail: [time.moment(at), byName, note].filter(Boolean).join(' · '),
     state: endings.includes(status) ? 'stopped' : 'done',
   }));

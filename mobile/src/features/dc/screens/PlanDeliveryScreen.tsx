@@ -1,0 +1,136 @@
+import { useState } from 'react';
+import { useFormik } from 'formik';
+import { useTranslation } from 'react-i18next';
+
+import { limits, type OpenLine } from '@outlet-link/domain';
+
+import { isRefusal } from '@/api/errors';
+import {
+  Button,
+  ListPage,
+  notify,
+  notifyFailure,
+  Page,
+  Row,
+  Stepper,
+  useLeaveGuard,
+} from '@/components';
+import { validateWith } from '@/data/formErrors';
+import { useAccount, useData, useTime } from '@/data/hooks';
+import { planDelivery, type Unshipped, unshipped } from '@/data/planning';
+import type { TimeText } from '@/data/timeText';
+import type { ScreenProps } from '@/routes';
+
+import { PlanFields } from '../components/PlanFields';
+import {
+  planOf,
+  planSchema,
+  type PlanValues,
+  toShip,
+  typedFor,
+} from '../planForm';
+
+type Props = ScreenProps<'PlanDelivery'>;
+
+export function PlanDeliveryScreen(props: Props) {
+  const { t } = useTranslation();
+  const time = useTime();
+  const query = useData(unshipped(props.route.params));
+  // Once open, the form stays, with the figures that it began from.
+  const [cargo, setCargo] = useState<Unshipped>();
+  if (!cargo && query.data) setCargo(query.data);
+  return cargo ? (
+    <PlanForm {...props} cargo={cargo} time={time} />
+  ) : (
+    <Page title={t('dc.plan.title')} query={query}>
+      {null}
+    </Page>
+  );
+}
+
+function PlanForm({
+  navigation,
+  route,
+  cargo,
+  time,
+}: Props & { cargo: Unshipped; time: TimeText }) {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const [attemptId] = useState(() => account.newId());
+  const today = time.date();
+  const { date, slot } = cargo;
+
+  const form = useFormik<PlanValues>({
+    initialValues: {
+      driverId: '',
+      ...(date && slot && date >= today
+        ? { date, slot }
+        : { date: today, slot: time.session }),
+      stop: '',
+      pallets: '1',
+      partial: false,
+      quantities: {},
+    },
+    validate: validateWith(planSchema(cargo, t)),
+    async onSubmit(values) {
+      const plan = planOf(route.params, cargo, values);
+      if (plan.lines?.every(({ qty }) => qty === 0)) {
+        return notify(t('dc.plan.nothingShipped'), { tone: 'warning' });
+      }
+      try {
+        const { id, number } = await planDelivery(account, plan, attemptId);
+        notify(t('dc.plan.done', { number }), { tone: 'success' });
+        release();
+        navigation.replace('Dispatch', { id });
+      } catch (error) {
+        if (!isRefusal(error, 'idempotency_key_reused'))
+          return notifyFailure(error);
+        notify(t('dc.plan.arrivedEarlier'), { tone: 'danger' });
+        release();
+        navigation.goBack();
+      }
+    },
+  });
+  const release = useLeaveGuard(form.dirty);
+
+  async function submit() {
+    // The field at fault may be scrolled out of sight.
+    const errors = Object.keys(await form.validateForm());
+    if (errors.length > 0) notify(t('dc.plan.check'), { tone: 'warning' });
+    await form.submitForm();
+  }
+
+  function renderLine(line: OpenLine) {
+    const field = `quantities.${line.productId}`;
+    const error = (form.errors as Record<string, string>)[field];
+    const { unit, qty } = toShip(line);
+    const amount = t(`common.quantity.${unit}`, { count: qty });
+    return (
+      <Row
+        label={line.name}
+        detail={error ?? `${line.sku} · ${t('dc.plan.unshipped', { amount })}`}
+        detailTone={error ? 'danger' : 'muted'}
+        trailing={
+          <Stepper
+            label={line.name}
+            value={typedFor(line, form.values)}
+            onChangeText={typed => void form.setFieldValue(field, typed)}
+            max={limits.quantity}
+            invalid={Boolean(error)}
+          />
+        }
+      />
+    );
+  }
+
+  return (
+    <ListPage
+      title={t('dc.plan.title')}
+      above={<PlanFields form={form} cargo={cargo} time={time} />}
+      sections={[{ title: t('dc.plan.shipped'), items: cargo.lines }]}
+      keyOf={line => line.productId}
+      renderItem={renderLine}
+      footer={<Button label={t('dc.plan.submit')} onPress={submit} />}
+    />
+  );
+}

@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+
+import type { ReturnSummary } from '@outlet-link/domain';
+
+import { Row } from '@/components';
+import type { Shown } from '@/data/returnWrites';
+import type { TimeText } from '@/data/timeText';
+import { useNavigation } from '@/routes';
+
+import { ProgressChips } from './ProgressChips';
+
+interface Props {
+  summary: Shown<ReturnSummary>;
+  time: TimeText;
+  /** For a list of several outlets' returns. */
+  namesOutlet?: boolean;
+}
+
+export function ReturnRow({ summary, time, namesOutlet }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id, number, kind, status, unsent, location, lineCount, createdAt } =
+    summary;
+  const facts = [
+    number,
+    t('common.lines', { count: lineCount }),
+    time.moment(createdAt),
+  ];
+  return (
+    <Row
+      label={namesOutlet ? location.name : t(`returns.kinds.${kind}`)}
+      detail={facts.filter(Boolean).join(' · ')}
+      value={
+        <ProgressChips status={number ? status : undefined} unsent={unsent} />
+      }
+      chevron
+      onPress={() => navigation.navigate('Return', { id })}
+    />
+  );
+}

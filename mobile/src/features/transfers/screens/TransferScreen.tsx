@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button, Row, Section, StatusChip } from '@/components';
+import { useData, useProfile } from '@/data/hooks';
+import { needsDelivery } from '@/data/planning';
+import { transferDetail } from '@/data/transfers';
+import { DispatchSection, LinesPage, StatusTimeline } from '@/features/lines';
+import type { ScreenProps } from '@/routes';
+
+const course = ['open', 'in_transit', 'received'] as const;
+
+export function TransferScreen({ navigation, route }: ScreenProps<'Transfer'>) {
+  const { t } = useTranslation();
+  const isManager = useProfile().role === 'dc_manager';
+  const query = useData(transferDetail(route.params.id));
+  return (
+    <LinesPage
+      title={query.data?.number ?? t('transfers.detail')}
+      query={query}
+      actions={({ status }) => <StatusChip status={status} />}
+      above={({ from, to, events, deliveries }) => (
+        <>
+          <Section>
+            <Row label={t('common.from')} value={from.name} />
+            <Row label={t('common.to')} value={to.name} />
+          </Section>
+          {isManager && <DispatchSection deliveries={deliveries} />}
+          <StatusTimeline events={events} course={course} />
+        </>
+      )}
+      footer={transfer =>
+        isManager &&
+        needsDelivery(transfer) && (
+          <Button
+            label={t('dc.plan.title')}
+            onPress={() =>
+              navigation.navigate('PlanDelivery', { toId: transfer.id })
+            }
+          />
+        )
+      }
+    />
+  );
+}
