@@ -184,6 +184,17 @@ test('a workbook whose digits or results are gone is refused', async () => {
   ]);
 });
 
+test('a value merged over several rows is refused, not given to the first alone', async () => {
+  const file = await workbook([
+    ['sku', 'category'],
+    ['000417', { value: 'Meals', rowSpan: 2 }],
+    ['000418', null],
+  ]);
+  expect((await importFile(server, 'products', file)).errors).toEqual([
+    expect.stringContaining('B2:B3 are merged'),
+  ]);
+});
+
 test('quoted text survives the seams between the pieces of a long file', async () => {
   const description = (at: number) => `é"${'ü,'.repeat(at % 90)}"\nend`;
   const rows = Array.from({ length: 4_000 }, (_, at) => [

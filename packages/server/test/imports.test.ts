@@ -101,7 +101,7 @@ describe('products', () => {
         ...{ status: 422, created: 1, updated: 1, refused: 2 },
         errors: [
           'Row 4, column min_qty: 101 is more than max_qty 100',
-          'Row 5, column name: is empty',
+          'Row 5, column name: is empty, in the row that starts "N-3"',
           expect.stringMatching(/^Row 5, column line: "toys" is not one of/),
         ],
       });

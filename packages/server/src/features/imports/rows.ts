@@ -91,10 +91,19 @@ export async function readRows<Row>(
     });
   }
 
-  function valueOf(text: string, column: Column<Row[Field<Row>]>) {
+  function valueOf(
+    cells: string[],
+    place: number,
+    column: Column<Row[Field<Row>]>,
+  ) {
+    const text = tidy(cells[place] ?? '');
     if (text) return column.read(text);
-    if (column.initial === undefined) return new Fault('is empty');
-    return column.clearable ? column.initial : undefined;
+    if (column.initial !== undefined) {
+      return column.clearable ? column.initial : undefined;
+    }
+    // Its start gives away a total, a note or a row of units.
+    const start = quoted(cells.map(tidy).find(Boolean) ?? '');
+    return new Fault(`is empty, in the row that starts ${start}`);
   }
 
   function readRow({ number: row, cells }: SheetRow): FileRow<Row> {
@@ -105,7 +114,7 @@ export async function readRows<Row>(
       return { number: row, values };
     }
     for (const [field, place] of places) {
-      const value = valueOf(tidy(cells[place] ?? ''), layout.columns[field]);
+      const value = valueOf(cells, place, layout.columns[field]);
       if (value instanceof Fault) {
         findings.refuse({ row, column: headingOf(field), ...value });
       } else if (value !== undefined) values[field] = value;

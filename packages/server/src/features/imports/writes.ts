@@ -56,6 +56,8 @@ export function upserts(
         job.progress({ step: 'saving', rows: (rows += count) });
         await otherRequests();
       }
+      // Prepared statements keep the plans that suited the table when it was small until it is analysed.
+      if (rows >= batchRows) await tx.query(`analyze ${table}`);
     },
   };
 }

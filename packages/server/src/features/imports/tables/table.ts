@@ -83,6 +83,13 @@ async function* rowsBelow(header: SheetRow, sheet: Sheet) {
     }
   }
   if (waiting.length > 0) yield waiting;
+  // Only the first of the merged rows holds the value that they all show.
+  for (const [row, range] of sheet.mergedDown ?? []) {
+    if (row <= header.number) continue;
+    throw new UnreadableFile(
+      `The cells ${range} are merged. Unmerge them and fill in each row`,
+    );
+  }
 }
 
 /** Finds the table in a CSV file or workbook: under the row that names the most known columns. */

@@ -16,6 +16,8 @@ import { openParts, type Parts, withoutPrefix } from './xlsxParts';
 
 export interface Sheet {
   name?: string;
+  /** Whole once the rows have been read: each range, such as D5:D9, that is merged over rows, by its first row. */
+  mergedDown?: Map<number, string>;
   rows(): Iterable<SheetRow[]> | AsyncIterable<SheetRow[]>;
 }
 
@@ -109,7 +111,11 @@ function cellText(
   }
 }
 
-async function* sheetRows(workbook: Workbook, path: string) {
+async function* sheetRows(
+  workbook: Workbook,
+  path: string,
+  mergedDown: Map<number, string>,
+) {
   const inline = richText();
   let finished: SheetRow[] = [];
   let row: SheetRow = { number: 0, cells: [] };
@@ -126,6 +132,9 @@ async function* sheetRows(workbook: Workbook, path: string) {
       } else if (name === 'row') {
         row = { number: Number(attributes.r ?? row.number + 1), cells: [] };
         column = -1;
+      } else if (name === 'mergeCell' && attributes.ref) {
+        const [first, last = first] = attributes.ref.match(/\d+/g) ?? [];
+        if (first !== last) mergedDown.set(Number(first), attributes.ref);
       } else inline.open(name);
     },
     close(name, text) {
@@ -193,9 +202,11 @@ async function readSheets(file: Buffer): Promise<Sheet[]> {
         ) ?? [];
       const link = links.find(each => each.id === id);
       if (link?.type !== 'worksheet') return;
+      const mergedDown = new Map<number, string>();
       sheets.push({
         name: attributes.name,
-        rows: () => sheetRows(workbook, link.path),
+        mergedDown,
+        rows: () => sheetRows(workbook, link.path, mergedDown),
       });
     },
   });
