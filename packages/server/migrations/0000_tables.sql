@@ -448,7 +448,7 @@ CREATE INDEX "deliveries_by_transfer" ON "deliveries" USING btree ("to_id") WHER
 CREATE INDEX "deliveries_by_outlet" ON "deliveries" USING btree ("location_id","created_at","number");--> statement-breakpoint
 CREATE INDEX "deliveries_by_dc" ON "deliveries" USING btree ("dc_id","created_at","number");--> statement-breakpoint
 CREATE INDEX "deliveries_by_status" ON "deliveries" USING btree ("dc_id","status","created_at","number");--> statement-breakpoint
-CREATE INDEX "deliveries_by_date" ON "deliveries" USING btree ("dc_id","date");--> statement-breakpoint
+CREATE INDEX "deliveries_by_date" ON "deliveries" USING btree ("dc_id","date","created_at","number");--> statement-breakpoint
 CREATE INDEX "deliveries_by_creation" ON "deliveries" USING btree ("created_at","number");--> statement-breakpoint
 CREATE INDEX "deliveries_by_driver" ON "deliveries" USING btree ("driver_id","date");--> statement-breakpoint
 CREATE INDEX "deliveries_by_receipt" ON "deliveries" USING btree ("location_id","receipt_created_at");--> statement-breakpoint

@@ -64,7 +64,7 @@ export const deliveries = pgTable(
     index('deliveries_by_outlet').on(t.locationId, t.createdAt, t.number),
     index('deliveries_by_dc').on(t.dcId, t.createdAt, t.number),
     index('deliveries_by_status').on(t.dcId, t.status, t.createdAt, t.number),
-    index('deliveries_by_date').on(t.dcId, t.date),
+    index('deliveries_by_date').on(t.dcId, t.date, t.createdAt, t.number),
     index('deliveries_by_creation').on(t.createdAt, t.number),
     index('deliveries_by_driver').on(t.driverId, t.date),
     index('deliveries_by_receipt').on(t.locationId, t.receiptCreatedAt),

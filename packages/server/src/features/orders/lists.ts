@@ -41,7 +41,9 @@ export async function listOrders(
          and ($4::uuid is null or location_id = $4) and ($5::uuid is null or dc_id = $5)
          and ($6::text is null or type = $6) and ($7::text is null or dc_line = $7)
          and ($8::text[] is null or status = any($8))
-         and ($9::date is null or delivery_date >= $9) and ($10::date is null or delivery_date <= $10)
+         and ($9::date is null or delivery_date >= $9)
+         -- No order is delivered before it is submitted, so the search can start there.
+         and ($10::date is null or delivery_date <= $10 and submitted_at < ($10 + 2)::timestamptz)
        order by submitted_at desc, number desc limit $3
      ) o order by submitted_at desc, number desc`,
     [...page.values, locationId, dcId, type, dcLine, statuses, from, to],
