@@ -5,8 +5,7 @@ import type {
 } from '@react-navigation/native-stack';
 
 import type { OrderChannel, OrderStage } from '@outlet-link/domain';
-
-/** Every screen's name, with its parameters. */
+import type { OrderChannel } from '@outlet-link/domain';
 export type Routes = {
   // Account
   Account: undefined;
@@ -14,6 +13,14 @@ export type Routes = {
 
   // Home, catalogue and ordering
   Home: undefined;
+  /** With no channel, it lists the DC lines and searches them all. */
+  Catalogue: { channel?: OrderChannel; search?: string } | undefined;
+  Product: { id: string; channel: OrderChannel };
+  OrderSheet: { channel: OrderChannel };
+  Drafts: undefined;
+  Draft: { channel: OrderChannel };
+  Orders: { type?: 'van_sales' } | undefined;
+  Order: { id: string; justSubmitted?: boolean };
 
   // Lines and scanning
 

@@ -3,6 +3,7 @@ import {
   barcodeKey,
   type Category,
   type DcLine,
+  dcLines,
   type Product,
 } from '@outlet-link/domain';
 
@@ -24,7 +25,13 @@ export const categories: Source<Category[]> = derivedSource(
   'in order',
   [],
   async reply => {
-    const sorted = reply && [...reply.items].sort((a, b) => a.sort - b.sort);
+    const sorted =
+      reply &&
+      [...reply.items].sort(
+        (a, b) =>
+          dcLines.indexOf(a.dcLine) - dcLines.indexOf(b.dcLine) ||
+          a.sort - b.sort,
+      );
     return sorted
       ?.filter(category => !category.parentId)
       .flatMap(top => [top, ...sorted.filter(sub => sub.parentId === top.id)]);
@@ -45,13 +52,13 @@ export const catalogueLoad = localSource(
 const parsed = (row: { body: string }): Product =>
   JSON.parse(row.body) as Product;
 
-/** Those of `ids` that the phone holds, inactive ones too. */
+/** Those of `ids` that the phone holds, inactive ones too, by name. */
 export async function readProducts(
   sql: Reader,
   ids: readonly string[],
 ): Promise<Map<string, Product>> {
   const rows = await sql.all<{ body: string }>(
-    'SELECT body FROM products WHERE id IN (SELECT value FROM json_each(?))',
+    'SELECT body FROM products WHERE id IN (SELECT value FROM json_each(?)) ORDER BY +words',
     JSON.stringify(ids),
   );
   return new Map(rows.map(parsed).map(product => [product.id, product]));
@@ -62,6 +69,15 @@ export function productsById(
 ): Source<Map<string, Product>> {
   return localSource(`products/${ids.join()}`, [productsTopic], sql =>
     readProducts(sql, ids),
+  );
+}
+
+/** Null when the phone does not hold it. */
+export function productById(id: string): Source<Product | null> {
+  return localSource(
+    `product/${id}`,
+    [productsTopic],
+    async sql => (await readProducts(sql, [id])).get(id) ?? null,
   );
 }
 

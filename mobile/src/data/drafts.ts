@@ -1,7 +1,7 @@
 import {
   api,
   channelOf,
-  type DeliveryWindow,
+  type DraftNotice,
   type Order,
   type OrderChannel,
   orderChannels,
@@ -9,22 +9,22 @@ import {
   piecesOf,
 } from '@outlet-link/domain';
 
-import { isRefusal } from '@/api/errors';
 import { outboxTopicOf } from '@/outbox/store';
 import type { OutboxItem } from '@/outbox/writeKind';
 
 import type { Account } from './core/account';
-import { command, readDetails, refreshDetail } from './core/documents';
+import { readDetails } from './core/documents';
 import { listSource } from './core/lists';
-import { derivedSource, readNow, type Source } from './core/source';
+import { derivedSource, type Source } from './core/source';
+import { unsentForm } from './core/unsentForms';
 import {
   type DraftEdits,
   draftEdits,
-  draftKey,
+  draftNotices,
   type LineEdit,
 } from './draftEdits';
 import type { LineChange } from './lineChanges';
-import { orderDetail, orders } from './orders';
+import { orders } from './orders';
 
 export interface DraftLine extends OrderLine {
   /** This value is on the phone only, so far. */
@@ -38,19 +38,36 @@ export interface Draft {
   onServer?: Pick<Order, 'id' | 'version'>;
   lines: DraftLine[];
   waiting: boolean;
+  notices: DraftNotice[];
+  /** A submit went unanswered, so this may be an order by now. */
+  unconfirmed: boolean;
 }
 
-const serverDrafts = listSource(orders, api.drafts, {
+/** The ids of drafts whose submit has had no answer. */
+export const unconfirmedSubmits = unsentForm<string[]>('unconfirmed submits');
+
+const draftList = listSource(orders, api.drafts, {
   holds: order => order.status === 'draft',
   detailed: true,
 });
 
+/** A list asked for after a submit settles it: the draft is in it, or has become an order. */
+export async function refreshDrafts(account: Account): Promise<void> {
+  const { db, scope } = account;
+  const before = await db.read(sql => unconfirmedSubmits.get(sql, scope));
+  await draftList.refresh?.(account);
+  if (!before?.length) return;
+  await db.write(async tx => {
+    const now = (await unconfirmedSubmits.get(tx, scope)) ?? [];
+    await unconfirmedSubmits.keep(tx, scope, now.slice(before.length));
+  });
+}
+
 function overlay(
   { profile }: Account,
-  channel: OrderChannel,
   stored: Order | undefined,
   items: OutboxItem<DraftEdits>[],
-): Draft {
+): Pick<Draft, 'onServer' | 'lines' | 'waiting'> {
   const lines = new Map<string, DraftLine>(
     stored?.lines.map(line => [line.productId, line]),
   );
@@ -73,7 +90,6 @@ function overlay(
     });
   }
   return {
-    channel,
     onServer: stored && { id: stored.id, version: stored.version },
     lines: [...lines.values()],
     waiting: items.length > 0,
@@ -81,12 +97,17 @@ function overlay(
 }
 
 function draftsOf(channels: readonly OrderChannel[]): Source<Draft[]> {
-  const topics = [outboxTopicOf(draftEdits.name)];
+  const topics = [
+    outboxTopicOf(draftEdits.name),
+    ...unconfirmedSubmits.topics,
+    ...channels.flatMap(channel => draftNotices(channel).topics),
+  ];
   return derivedSource(
-    serverDrafts,
+    { ...draftList, refresh: refreshDrafts },
     channels.join(),
     topics,
     async (summaries = [], sql, account) => {
+      const { scope, outbox } = account;
       // A replayed reply can bring back an earlier draft until the next poll: the newest counts.
       const newestFirst = [...summaries].sort(
         (a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt),
@@ -95,15 +116,22 @@ function draftsOf(channels: readonly OrderChannel[]): Source<Draft[]> {
         channel =>
           newestFirst.find(order => channelOf(order) === channel)?.id ?? [],
       );
-      const stored = await readDetails(sql, account.scope, orders, ids);
-      const items = await account.outbox.store.ofKind(sql, draftEdits);
-      return channels.map(channel =>
-        overlay(
-          account,
-          channel,
-          stored.find(({ detail }) => channelOf(detail) === channel)?.detail,
-          items.filter(item => item.payload.channel === channel),
-        ),
+      const details = await readDetails(sql, scope, orders, ids);
+      const items = await outbox.store.ofKind(sql, draftEdits);
+      const unconfirmed = (await unconfirmedSubmits.get(sql, scope)) ?? [];
+      return Promise.all(
+        channels.map(async channel => {
+          const stored = details.find(
+            ({ detail }) => channelOf(detail) === channel,
+          )?.detail;
+          const edits = items.filter(item => item.payload.channel === channel);
+          return {
+            channel,
+            ...overlay(account, stored, edits),
+            notices: (await draftNotices(channel).get(sql, scope)) ?? [],
+            unconfirmed: !!stored && unconfirmed.includes(stored.id),
+          };
+        }),
       );
     },
   );
@@ -147,68 +175,9 @@ export function editDraft(
   );
 }
 
-/** Sends the draft's waiting edits, and gives the draft as the server then has it. */
-export async function settleDraft(
-  account: Account,
+export function dismissNotices(
+  { db, scope }: Account,
   channel: OrderChannel,
-): Promise<Draft> {
-  await account.outbox.flush(draftKey(channel));
-  await serverDrafts.refresh?.(account);
-  return (await readNow(account, draftOf(channel))) as Draft;
-}
-
-/**
- * Submits the version and window that the user reviewed. If the draft turns
- * out to be submitted already, as after a lost reply, that order is the result.
- */
-export async function submitDraft(
-  account: Account,
-  { id, version }: Pick<Order, 'id' | 'version'>,
-  { deliveryDate, deliverySlot }: DeliveryWindow,
-): Promise<Order> {
-  try {
-    return await command(
-      account,
-      orders,
-      api.submitOrder,
-      { params: { id }, body: { version, deliveryDate, deliverySlot } },
-      // The same request gets the same key, even after a restart.
-      `${id}-${version}-${deliveryDate}-${deliverySlot}`,
-    );
-  } catch (error) {
-    if (!isRefusal(error)) throw error;
-    await refreshDetail(account, orders, id).catch(() => undefined);
-    const order = await readNow(account, orderDetail(id));
-    if (order?.submittedAt) return order;
-    throw error;
-  }
-}
-
-/** Needs a connection once the server knows the draft, or may do. */
-export async function discardDraft(
-  account: Account,
-  shown: Draft,
 ): Promise<void> {
-  const { db, outbox } = account;
-  const key = draftKey(shown.channel);
-  const items = await db.read(sql => outbox.store.ofDocument(sql, key));
-  const unsure = items.some(item => item.mayHaveArrived);
-  const { onServer } = unsure
-    ? await settleDraft(account, shown.channel)
-    : shown;
-  if (onServer) {
-    const { id, version } = onServer;
-    await command(
-      account,
-      orders,
-      api.discardDraft,
-      { params: { id }, body: { version } },
-      `${id}-${version}-discard`,
-    );
-  }
-  await db.write(async tx => {
-    for (const item of await outbox.store.ofDocument(tx, key)) {
-      await outbox.store.remove(tx, item);
-    }
-  });
+  return db.write(tx => draftNotices(channel).clear(tx, scope));
 }

@@ -8,10 +8,14 @@ import {
 } from '@outlet-link/domain';
 
 import type { Account } from './core/account';
-import { command, detailSource, type DocumentKind } from './core/documents';
+import {
+  command,
+  detailSource,
+  type DocumentKind,
+  refreshDetail,
+} from './core/documents';
 import { isRecent, listSource } from './core/lists';
-import { replySource } from './core/replies';
-import type { Source } from './core/source';
+import { derivedSource, readNow, type Source } from './core/source';
 
 export const orders: DocumentKind<OrderSummary, Order> = {
   name: 'order',
@@ -19,12 +23,29 @@ export const orders: DocumentKind<OrderSummary, Order> = {
   detail: api.order,
 };
 
-export function orderList(query: OrdersQuery): Source<OrderSummary[]> {
+function serverList(query: OrdersQuery): Source<OrderSummary[]> {
   return listSource(orders, api.orders, {
     query,
     holds: order => matchesOrdersQuery(order, query),
     prefetch: isRecent,
   });
+}
+
+/** A filter that the server has not answered yet, as offline, is applied to the latest orders. */
+export function orderList(query: OrdersQuery): Source<OrderSummary[]> {
+  return derivedSource(
+    serverList(query),
+    'or latest',
+    [],
+    async (listed, sql, account) => {
+      if (listed) return listed;
+      const { data: latest } = await serverList({}).read(sql, account);
+      const matching = latest?.filter(order =>
+        matchesOrdersQuery(order, query),
+      );
+      return matching?.length ? matching : undefined;
+    },
+  );
 }
 
 const openQuery: OrdersQuery = { status: 'open', limit: 200 };
@@ -38,8 +59,23 @@ export const openOrders = listSource(orders, api.orders, {
 export const orderDetail = (id: string): Source<Order> =>
   detailSource(orders, id);
 
-export const usualItems = replySource(api.usualItems, {});
+/** After a refusal or a lost reply: the order as it now stands, if the server can be reached. */
+export async function checkOrder(
+  account: Account,
+  id: string,
+): Promise<Order | undefined> {
+  try {
+    await refreshDetail(account, orders, id);
+    return await readNow(account, orderDetail(id));
+  } catch {
+    return undefined;
+  }
+}
 
-export function cancelOrder(account: Account, id: string): Promise<Order> {
-  return command(account, orders, api.cancelOrder, { params: { id } });
+export async function cancelOrder(account: Account, id: string): Promise<void> {
+  try {
+    await command(account, orders, api.cancelOrder, { params: { id } });
+  } catch (error) {
+    if ((await checkOrder(account, id))?.status !== 'cancelled') throw error;
+  }
 }

@@ -2,6 +2,8 @@ import type { ComponentType } from 'react';
 
 import { AccountScreen } from '@/features/account/screens/AccountScreen';
 import { ChangePasswordScreen } from '@/features/account/screens/ChangePasswordScreen';
+import { CatalogueScreen } from '@/features/catalogue/screens/CatalogueScreen';
+import { ProductScreen } from '@/features/catalogue/screens/ProductScreen';
 import { DashboardScreen } from '@/features/dc/screens/DashboardScreen';
 import { DispatchesScreen } from '@/features/dc/screens/DispatchesScreen';
 import { DispatchScreen } from '@/features/dc/screens/DispatchScreen';
@@ -12,6 +14,11 @@ import { ReceiptsScreen } from '@/features/dc/screens/ReceiptsScreen';
 import { DeliveriesScreen } from '@/features/driving/screens/DeliveriesScreen';
 import { StopScreen } from '@/features/driving/screens/StopScreen';
 import { HomeScreen } from '@/features/home/screens/HomeScreen';
+import { DraftScreen } from '@/features/ordering/screens/DraftScreen';
+import { DraftsScreen } from '@/features/ordering/screens/DraftsScreen';
+import { OrderScreen } from '@/features/ordering/screens/OrderScreen';
+import { OrderSheetScreen } from '@/features/ordering/screens/OrderSheetScreen';
+import { OrdersScreen } from '@/features/ordering/screens/OrdersScreen';
 import { ReceiptScreen } from '@/features/receiving/screens/ReceiptScreen';
 import { NewReturnScreen } from '@/features/returns/screens/NewReturnScreen';
 import { ReturnQueueScreen } from '@/features/returns/screens/ReturnQueueScreen';
@@ -36,6 +43,13 @@ export const screens: {
 
   // Home, catalogue and ordering
   Home: HomeScreen,
+  Catalogue: CatalogueScreen,
+  Product: ProductScreen,
+  OrderSheet: OrderSheetScreen,
+  Drafts: DraftsScreen,
+  Draft: DraftScreen,
+  Orders: OrdersScreen,
+  Order: OrderScreen,
 
   // Lines and scanning
 

@@ -13,6 +13,8 @@ export interface DataQuery<Data> {
   data: Data | undefined;
   error: Error | null;
   offline: boolean;
+  /** With `keepPrevious`: the data is still that of the source before. */
+  outdated: boolean;
   /** How old the data is, when it may be out of date. */
   staleNote?: string;
   refresh(): Promise<void>;
@@ -90,6 +92,7 @@ export function useData<Data>(
     error,
     // Until the phone's own copy has been read, it is still loading.
     offline: offline && stored.isSuccess,
+    outdated: stored.isPlaceholderData,
     staleNote:
       age === undefined
         ? undefined

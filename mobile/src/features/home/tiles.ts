@@ -1,5 +1,7 @@
 import type { Source } from '@/data/core/source';
+import { drafts } from '@/data/drafts';
 import { useData } from '@/data/hooks';
+import { openOrders } from '@/data/orders';
 import { isOpenReturn } from '@/data/returns';
 import { outletReturns } from '@/data/returnWrites';
 import { isUnderWay, transferViews } from '@/data/transfers';
@@ -14,10 +16,7 @@ export interface HomeTile extends Emblem {
 }
 
 /** A tile shows how many things wait behind it, and no number when none do. */
-export function counting<Data>(
-  source: Source<Data>,
-  count: (data: Data) => number,
-) {
+function counting<Data>(source: Source<Data>, count: (data: Data) => number) {
   return function useCount(): number | undefined {
     const { data } = useData(source);
     return (data !== undefined && count(data)) || undefined;
@@ -25,6 +24,23 @@ export function counting<Data>(
 }
 
 export const tiles: HomeTile[] = [
+  { route: 'Catalogue', label: 'home.newOrder', ...documentEmblems.newOrder },
+  {
+    route: 'Drafts',
+    label: 'ordering.drafts.title',
+    ...documentEmblems.draft,
+    useCount: counting(
+      drafts,
+      all => all.filter(draft => draft.lines.length > 0).length,
+    ),
+  },
+  {
+    route: 'Orders',
+    label: 'ordering.orders.title',
+    ...documentEmblems.order,
+    useCount: counting(openOrders, open => open.length),
+  },
+
   {
     route: 'Transfers',
     label: 'transfers.title',

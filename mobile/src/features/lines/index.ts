@@ -1,22 +1,28 @@
-export { CatalogueLoad } from './components/CatalogueLoad';
+export { Countdown, CutoffRow } from './components/Cutoff';
 export { DispatchRow, shownStatus } from './components/DispatchRow';
 export { DispatchSection } from './components/DispatchSection';
+export { DraftNotices } from './components/DraftNotices';
 export { LineEditor } from './components/LineEditor';
 export { LineRow, LinesPage } from './components/LinesPage';
+export { OrderRow } from './components/OrderRow';
 export { ProductPicture } from './components/ProductPicture';
-export { noMatches, ProductSearch } from './components/ProductSearch';
+export { ProductSearch } from './components/ProductSearch';
 export { ProgressChips } from './components/ProgressChips';
 export { QuantityPage } from './components/QuantityPage';
 export { QuantityRow } from './components/QuantityRow';
 export { ReasonSheet } from './components/ReasonSheet';
 export { ReturnRow } from './components/ReturnRow';
+export { ReviewButton } from './components/ReviewButton';
 export { StatusTimeline } from './components/StatusTimeline';
+export { useCategoryChoice } from './hooks/useCategoryChoice';
 export { useKeying } from './hooks/useKeying';
+export { type Ordering, useOrdering } from './hooks/useOrdering';
 export { useProductList } from './hooks/useProductList';
 export { useUnusualQuestion } from './hooks/useUnusualQuestion';
-export { needsQuestion } from './keying';
+export { needsQuestion, type QuantityItem } from './keying';
 export {
   amountText,
+  firstFew,
   piecesText,
   quantityErrorText,
   sumText,

@@ -76,3 +76,12 @@ export function usualText(
     ? piecesText(Math.round(medianPieces))
     : formatCount(Math.round(qty));
 }
+
+const mostNamed = 5;
+
+/** The first few of a list that may be long. */
+export function firstFew(texts: readonly string[]): string[] {
+  const count = texts.length - mostNamed;
+  if (count <= 1) return [...texts];
+  return [...texts.slice(0, mostNamed), i18n.t('lines.andMore', { count })];
+}

@@ -2,6 +2,5 @@ export const home = {
   title: 'Home',
   newOrder: 'New order',
   cutoffs: 'Next cut-offs',
-  notSubmitted_one: '{{count, number}} line not submitted',
-  notSubmitted_other: '{{count, number}} lines not submitted',
+  noLines: 'No DC supplies this outlet yet. Contact your administrator.',
 } as const;

@@ -53,4 +53,31 @@ export const lines = {
     delisted: '{{name}} is no longer available',
     otherLine: '{{name}} is ordered from {{line}}',
   },
+  categories: { label: 'Category', sub: 'Sub-category', usual: 'Usual items' },
+  noProducts: {
+    title: 'No products here',
+    message: 'Choose another category, or search.',
+  },
+  forWindow: 'For {{window}}',
+  noWindow: 'No delivery window',
+  notSubmitted_one: '{{count, number}} line not submitted',
+  notSubmitted_other: '{{count, number}} lines not submitted',
+  unconfirmed: 'submit not confirmed',
+  review_one: 'Review draft · {{count, number}} line',
+  review_other: 'Review draft · {{count, number}} lines',
+  andMore: 'and {{count, number}} more',
+  notices: {
+    title: '{{line}} draft',
+    replaced: 'You replaced {{by}}’s {{amount}} of {{name}}.',
+    late_one:
+      '{{count, number}} change of yours came after {{number}} was submitted. It is not in that order; check the new draft.',
+    late_other:
+      '{{count, number}} changes of yours came after {{number}} was submitted. They are not in that order; check the new draft.',
+    discarded_one:
+      '{{count, number}} change of yours came after the draft was discarded; check the new draft.',
+    discarded_other:
+      '{{count, number}} changes of yours came after the draft was discarded; check the new draft.',
+    open: 'Open draft',
+    dismiss: 'Got it',
+  },
 } as const;

@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { Page, Tile, TileGrid } from '@/components';
-import { useProfile } from '@/data/hooks';
+import { useData, usePhone, useProfile } from '@/data/hooks';
+import { schedule } from '@/data/schedule';
 import { useNavigation } from '@/routes';
 
+import { Cutoffs } from '../components/Cutoffs';
 import { type HomeTile, tiles } from '../tiles';
 
 function CountedTile({ route, label, useCount, ...emblem }: HomeTile) {
@@ -21,8 +23,15 @@ function CountedTile({ route, label, useCount, ...emblem }: HomeTile) {
 
 export function HomeScreen() {
   const { location } = useProfile();
+  const phone = usePhone();
+  const query = useData(schedule);
   return (
-    <Page title={location.name}>
+    // The tiles work before the schedule has ever arrived.
+    <Page
+      title={location.name}
+      query={{ ...query, data: true, refresh: () => phone.syncNow() }}
+    >
+      {query.data && <Cutoffs schedule={query.data} />}
       <TileGrid>
         {tiles.map(tile => (
           <CountedTile key={tile.route} {...tile} />

@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -10,7 +10,7 @@ import {
 } from '@outlet-link/domain';
 
 import { notify } from '@/components';
-import { catalogueLoad, productsById } from '@/data/catalogue';
+import { productsById } from '@/data/catalogue';
 import { useData } from '@/data/hooks';
 import { productOf } from '@/data/lineChanges';
 
@@ -19,8 +19,7 @@ import { useProductList } from '../hooks/useProductList';
 import type { QuantityItem } from '../keying';
 import { totalsText } from '../lineText';
 import { bareItem, orderItem, stockItem } from '../quantityItems';
-import { CatalogueLoad } from './CatalogueLoad';
-import { noMatches, ProductSearch } from './ProductSearch';
+import { ProductSearch } from './ProductSearch';
 import { type PageParts, QuantityPage } from './QuantityPage';
 import { QuantityRow } from './QuantityRow';
 
@@ -41,9 +40,11 @@ interface Props<Data, Own extends Line> extends Omit<
   /** A few words after a line's pieces. */
   remarkOf?(line: Own): string | undefined;
   /** Why a line cannot go as it is. Such lines are marked in red. */
-  faultOf?(line: Own): string | undefined;
+  faultOf?(line: Own, item: QuantityItem): string | undefined;
   /** Rows under a line, such as the picker for its reason. */
   renderExtra?(line: Own): ReactNode;
+  /** The line to scroll to, each time this is a new object. */
+  spotlight?: { productId: string };
 }
 
 /** The whole screen of a document being written: its lines, a search that adds more, and the keypad. */
@@ -54,14 +55,16 @@ export function LineEditor<Data, Own extends Line>({
   remarkOf,
   faultOf,
   renderExtra,
+  spotlight,
   ...page
 }: Props<Data, Own>) {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
+  const [shownLine, showLine] = useState(spotlight);
+  useEffect(() => showLine(spotlight), [spotlight]);
   const searching = search.trim() !== '';
   const assortment = { lines: ordering?.from ?? dcLines, delisted: !ordering };
-  const found = useProductList({ ...assortment, search, categoryIds: [] });
-  const { data: load } = useData(catalogueLoad);
+  const found = useProductList(assortment, search, []);
   const byProduct = useMemo(
     () => new Map(lines.map(line => [line.productId, line])),
     [lines],
@@ -102,7 +105,7 @@ export function LineEditor<Data, Own extends Line>({
           {...item}
           keying={keying}
           remark={line && remarkOf?.(line)}
-          fault={line && faultOf?.(line)}
+          fault={line && faultOf?.(line, item)}
         />
         {line && !searching && renderExtra?.(line)}
       </>
@@ -121,7 +124,6 @@ export function LineEditor<Data, Own extends Line>({
         assortment={assortment}
         search={search}
         onSearch={setSearch}
-        onFocus={() => void keying.moveTo()}
         onPick={product => {
           setSearch(product.sku);
           void keying.moveTo(itemOf(product));
@@ -134,11 +136,12 @@ export function LineEditor<Data, Own extends Line>({
     return (
       <QuantityPage
         {...shared}
-        query={found}
-        sections={[{ items: found.data?.map(itemOf) ?? [] }]}
-        above={load && <CatalogueLoad {...load} />}
-        empty={noMatches(search)}
-        onDone={() => setSearch('')}
+        {...found}
+        sections={[{ items: found.query.data?.map(itemOf) ?? [] }]}
+        onDone={productId => {
+          setSearch('');
+          showLine({ productId });
+        }}
       />
     );
   }
@@ -156,6 +159,10 @@ export function LineEditor<Data, Own extends Line>({
       {...page}
       {...shared}
       sections={[{ title: totalsText(lines), items }]}
+      // A line just added is scrolled to once its save has come back.
+      spotlight={
+        shownLine && byProduct.has(shownLine.productId) ? shownLine : undefined
+      }
     />
   );
 }

@@ -4,14 +4,12 @@ import { notifyFailure, SearchBox } from '@/components';
 import { type Assortment, productList } from '@/data/catalogue';
 import { readNow } from '@/data/core/source';
 import { useAccount } from '@/data/hooks';
-import { i18n } from '@/i18n';
 
 interface Props {
   label: string;
   assortment: Assortment;
   search: string;
   onSearch(search: string): void;
-  onFocus?(): void;
   /** A product was scanned, or was the only match when Enter was pressed. */
   onPick(product: Product): void;
 }
@@ -21,7 +19,6 @@ export function ProductSearch({
   assortment,
   search,
   onSearch,
-  onFocus,
   onPick,
 }: Props) {
   const account = useAccount();
@@ -40,15 +37,7 @@ export function ProductSearch({
       label={label}
       value={search}
       onChangeText={onSearch}
-      onFocus={onFocus}
       onSubmitEditing={() => void pickOnlyMatch().catch(notifyFailure)}
     />
   );
 }
-
-/** A list's empty state after a search. */
-export const noMatches = (search: string) => ({
-  icon: 'magnify' as const,
-  title: i18n.t('lines.search.none', { search: search.trim() }),
-  message: i18n.t('lines.search.hint'),
-});

@@ -35,6 +35,8 @@ interface Props<Data> extends PageParts<Data> {
   onDone?(productId: string): void;
   /** The keypad has Remove in place of Last. */
   removable?: boolean;
+  /** The row to scroll to, each time this is a new object. */
+  spotlight?: { productId: string };
 }
 
 /**
@@ -46,6 +48,8 @@ export function QuantityPage<Data>({
   showing,
   onDone,
   removable,
+  spotlight,
+  toolbar,
   ...page
 }: Props<Data>) {
   const { t } = useTranslation();
@@ -55,13 +59,12 @@ export function QuantityPage<Data>({
   const isOpen = useSyncExternalStore(keying.subscribe, () => !!keying.entry);
 
   const { actions, reveal } = useMemo(() => {
-    function position() {
+    function position(id = keying.entry?.item.product.id) {
       const items = latest.current.sections.flatMap(section => section.items);
-      const id = keying.entry?.item.product.id;
       return { items, at: items.findIndex(item => item.product.id === id) };
     }
-    function revealOpenRow() {
-      const { at } = position();
+    function revealRow(productId?: string) {
+      const { at } = position(productId);
       if (at >= 0) list.current?.scrollToIndex(at, { animated: false });
     }
     async function step(by: number) {
@@ -72,14 +75,14 @@ export function QuantityPage<Data>({
       const next = done || at < 0 ? undefined : items[at + by];
       if (!(await keying.moveTo(next))) return;
       done?.(entry.item.product.id);
-      revealOpenRow();
+      revealRow();
     }
     function remove() {
       keying.type('');
       void keying.moveTo();
     }
     return {
-      reveal: revealOpenRow,
+      reveal: revealRow,
       actions: {
         step: by => void step(by),
         hide: () => void keying.moveTo(),
@@ -89,11 +92,16 @@ export function QuantityPage<Data>({
   }, [keying, removable]);
 
   useEffect(() => list.current?.scrollToTop(), [showing]);
+  useEffect(
+    () => spotlight && reveal(spotlight.productId),
+    [reveal, spotlight],
+  );
 
   return (
     <ListPage<Data, QuantityItem>
       {...page}
       ref={list}
+      toolbar={!isOpen && toolbar}
       keyOf={item => item.product.id}
       dock={
         isOpen && (
@@ -101,7 +109,7 @@ export function QuantityPage<Data>({
             keying={keying}
             actions={actions}
             nextLabel={t(onDone ? 'common.done' : 'lines.keypad.next')}
-            onLayout={reveal}
+            onLayout={() => reveal()}
           />
         )
       }
