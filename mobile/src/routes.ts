@@ -5,7 +5,8 @@ import type {
 } from '@react-navigation/native-stack';
 
 import type { OrderChannel, OrderStage } from '@outlet-link/domain';
-import type { OrderChannel } from '@outlet-link/domain';
+
+/** Every screen's name, with its parameters. */
 export type Routes = {
   // Account
   Account: undefined;

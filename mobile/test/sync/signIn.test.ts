@@ -30,7 +30,7 @@ async function addPizza(phone) {
   ).get(id);
   const draft = await phone.read(draftOf('frozen'));
   await editDraft(phone.account, draft, [
-    { product, amount: { unit: 'carton', qty: 2 } },
+    { product, amount: { unit: 'carton', qty: 2 }, seen: null },
   ]);
 }
 

@@ -15,7 +15,6 @@ export const lines = {
   tooMany: 'At most {{count, number}} lines. Send these and start another.',
   last: 'Last {{amount}}',
   onOrder: '{{amount}} on order',
-  delisted: 'No longer listed',
   usually: 'usually {{amount}}',
   unusual: {
     title: '{{amount}}; usually {{usual}}',
@@ -34,7 +33,6 @@ export const lines = {
   search: {
     label: 'Name or SKU',
     add: 'Add a product: name or SKU',
-    results: 'Products',
     none: 'No products match “{{search}}”',
     hint: 'Check the spelling, or try fewer words.',
   },
@@ -48,8 +46,6 @@ export const lines = {
       'Loading the catalogue: {{done, number}} of {{total, number}} products',
   },
   scan: {
-    title: 'Scan a barcode',
-    unknown: 'No product has the code {{code}}',
     delisted: '{{name}} is no longer available',
     otherLine: '{{name}} is ordered from {{line}}',
   },
