@@ -14,6 +14,8 @@ export const transferSummary = lineTotals.extend({
   toLocationId: id,
   from: locationName,
   to: locationName,
+  /** The DC that plans its deliveries. */
+  dcId: id,
   status: transferStatus,
   createdAt: instant,
 });

@@ -12,12 +12,8 @@ import {
 } from '@outlet-link/domain';
 
 import type { Account } from './core/account';
-import { command, readDetails, refreshDetail } from './core/documents';
-import { replySource } from './core/replies';
-import { derivedSource, readNow, type Source } from './core/source';
+import { command } from './core/documents';
 import { deliveries } from './deliveries';
-import { orderDetail } from './orders';
-import { transferDetail } from './transfers';
 
 /** The order or the transfer that a delivery carries. */
 export type Cargo = { orderId: string } | { toId: string };
@@ -37,8 +33,6 @@ export interface Unshipped {
   drivers: { id: string; name: string }[];
 }
 
-const drivers = replySource(api.drivers, {});
-
 const carriesGoods = ({ voided, status }: DeliverySummary): boolean =>
   !voided && status !== 'failed';
 
@@ -53,53 +47,39 @@ export function needsDelivery(document: Order | Transfer): boolean {
   );
 }
 
-const carryingIds = (document: Order | Transfer | undefined): string[] =>
-  document?.deliveries.filter(carriesGoods).map(({ id }) => id) ?? [];
-
-/** All that the form for a delivery starts from. */
-export function unshipped(cargo: Cargo): Source<Unshipped> {
-  const source: Source<Order | Transfer> =
+/** Never from the phone's copy: a form that began from old figures would ship the wrong quantities. */
+export async function fetchUnshipped(
+  { client }: Account,
+  cargo: Cargo,
+): Promise<Unshipped> {
+  const [document, drivers] = await Promise.all([
     'orderId' in cargo
-      ? orderDetail(cargo.orderId)
-      : transferDetail(cargo.toId);
+      ? client.call(api.order, { params: { id: cargo.orderId } })
+      : client.call(api.transfer, { params: { id: cargo.toId } }),
+    client.call(api.drivers, {}),
+  ]);
+  const carrying = await Promise.all(
+    document.deliveries
+      .filter(carriesGoods)
+      .map(({ id }) => client.call(api.delivery, { params: { id } })),
+  );
   return {
-    ...derivedSource(
-      source,
-      'unshipped',
-      [deliveries.name, ...drivers.topics],
-      async (document, sql, account) => {
-        const ids = carryingIds(document);
-        const carrying = await readDetails(sql, account.scope, deliveries, ids);
-        const { data: staff } = await drivers.read(sql, account);
-        if (!document || !staff || carrying.length < ids.length)
-          return undefined;
-        const shipped = carrying.flatMap(({ detail }) => detail.lines);
-        return {
-          number: document.number,
-          ...('to' in document
-            ? { destination: document.to, date: null, slot: null }
-            : {
-                destination: document.location,
-                date: document.deliveryDate,
-                slot: document.deliverySlot,
-              }),
-          lines: openLines(document.lines, shipped),
-          replaces: document.deliveries.filter(
-            each => !each.voided && each.status === 'failed',
-          ),
-          drivers: staff.items,
-        };
-      },
+    number: document.number,
+    ...('to' in document
+      ? { destination: document.to, date: null, slot: null }
+      : {
+          destination: document.location,
+          date: document.deliveryDate,
+          slot: document.deliverySlot,
+        }),
+    lines: openLines(
+      document.lines,
+      carrying.flatMap(({ lines }) => lines),
     ),
-    origin: `${source.origin} unshipped`,
-    async refresh(account) {
-      await Promise.all([
-        source.refresh?.(account),
-        drivers.refresh?.(account),
-      ]);
-      const ids = carryingIds(await readNow(account, source));
-      await Promise.all(ids.map(id => refreshDetail(account, deliveries, id)));
-    },
+    replaces: document.deliveries.filter(
+      each => !each.voided && each.status === 'failed',
+    ),
+    drivers: drivers.items,
   };
 }
 

@@ -75,6 +75,7 @@ export function planOf(
   values: PlanValues,
 ): DeliveryPlan {
   const { driverId, date, slot, partial, stop, pallets } = values;
+  const isUntouched = Object.keys(values.quantities).length === 0;
   return {
     ...cargo,
     driverId: driverId === noDriver ? null : driverId,
@@ -86,10 +87,13 @@ export function planOf(
       { length: read(pallets, limits.palletsPerDelivery) ?? 0 },
       () => ({}),
     ),
-    lines: lines.map(line => ({
-      productId: line.productId,
-      unit: toShip(line).unit,
-      qty: read(typedFor(line, values), limits.quantity) ?? 0,
-    })),
+    // Without them the server ships what is left, and refuses if a colleague has just planned it.
+    lines: isUntouched
+      ? undefined
+      : lines.map(line => ({
+          productId: line.productId,
+          unit: toShip(line).unit,
+          qty: read(typedFor(line, values), limits.quantity) ?? 0,
+        })),
   };
 }

@@ -16,12 +16,13 @@ import {
   useLeaveGuard,
 } from '@/components';
 import { validateWith } from '@/data/formErrors';
-import { useAccount, useData, useTime } from '@/data/hooks';
-import { planDelivery, type Unshipped, unshipped } from '@/data/planning';
+import { useAccount, useTime } from '@/data/hooks';
+import { planDelivery, type Unshipped } from '@/data/planning';
 import type { TimeText } from '@/data/timeText';
 import type { ScreenProps } from '@/routes';
 
 import { PlanFields } from '../components/PlanFields';
+import { useUnshipped } from '../hooks/useUnshipped';
 import {
   planOf,
   planSchema,
@@ -35,12 +36,9 @@ type Props = ScreenProps<'PlanDelivery'>;
 export function PlanDeliveryScreen(props: Props) {
   const { t } = useTranslation();
   const time = useTime();
-  const query = useData(unshipped(props.route.params));
-  // Once open, the form stays, with the figures that it began from.
-  const [cargo, setCargo] = useState<Unshipped>();
-  if (!cargo && query.data) setCargo(query.data);
-  return cargo ? (
-    <PlanForm {...props} cargo={cargo} time={time} />
+  const query = useUnshipped(props.route.params);
+  return query.data ? (
+    <PlanForm {...props} cargo={query.data} time={time} />
   ) : (
     <Page title={t('dc.plan.title')} query={query}>
       {null}

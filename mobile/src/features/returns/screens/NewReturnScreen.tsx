@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useFormik } from 'formik';
 import { useTranslation } from 'react-i18next';
 
@@ -78,10 +78,12 @@ function ReturnForm({ kept }: { kept: ReturnFields | null }) {
   });
   const { values } = form;
 
+  const onDisk = useRef(values);
   useEffect(() => {
-    if (values !== initialValues)
-      keepReturnForm(account, values).catch(notifyFailure);
-  }, [account, initialValues, values]);
+    if (onDisk.current === values) return;
+    onDisk.current = values;
+    keepReturnForm(account, values).catch(notifyFailure);
+  }, [account, values]);
 
   async function submit() {
     // A line without its reason may be scrolled out of sight.
@@ -108,7 +110,7 @@ function ReturnForm({ kept }: { kept: ReturnFields | null }) {
     <LineEditor
       title={t('returns.new')}
       actions={
-        (kept || values !== initialValues) && (
+        (kept || form.dirty) && (
           <IconButton
             icon="trash-can-outline"
             label={t('returns.discard')}

@@ -11,8 +11,9 @@ const course = ['open', 'in_transit', 'received'] as const;
 
 export function TransferScreen({ navigation, route }: ScreenProps<'Transfer'>) {
   const { t } = useTranslation();
-  const isManager = useProfile().role === 'dc_manager';
+  const { role, dcId } = useProfile();
   const query = useData(transferDetail(route.params.id));
+  const isPlanner = role === 'dc_manager' && query.data?.dcId === dcId;
   return (
     <LinesPage
       title={query.data?.number ?? t('transfers.detail')}
@@ -24,12 +25,12 @@ export function TransferScreen({ navigation, route }: ScreenProps<'Transfer'>) {
             <Row label={t('common.from')} value={from.name} />
             <Row label={t('common.to')} value={to.name} />
           </Section>
-          {isManager && <DispatchSection deliveries={deliveries} />}
+          {isPlanner && <DispatchSection deliveries={deliveries} />}
           <StatusTimeline events={events} course={course} />
         </>
       )}
       footer={transfer =>
-        isManager &&
+        isPlanner &&
         needsDelivery(transfer) && (
           <Button
             label={t('dc.plan.title')}

@@ -16,7 +16,7 @@ import { linesOf } from '../lines/lines';
 const select = `
   select t.id, t.number, t.version, t.from_location_id, t.to_location_id,
          ${locationName('sender')} as from, ${locationName('receiver')} as to,
-         t.status, t.line_count, t.total_pieces, t.created_at
+         t.dc_id, t.status, t.line_count, t.total_pieces, t.created_at
   from transfers t
   join locations sender on sender.id = t.from_location_id
   join locations receiver on receiver.id = t.to_location_id`;
