@@ -48,9 +48,24 @@ function run(
 ) {
   holdUntilNextTick(client);
   const name = prepare ? statementName(text) : undefined;
-  return client
-    .query({ name, text, values, rowMode: 'array' })
-    .catch(error => Promise.reject(asUnavailable(error)));
+  const statement: pg.QueryArrayConfig = {
+    name,
+    text,
+    values,
+    rowMode: 'array',
+  };
+  // Given a Query, pg skips a slow copy of its settings.
+  return new Promise<pg.QueryArrayResult>((resolve, reject) => {
+    client.query(
+      new pg.Query(statement, (error, result) =>
+        error ? reject(error) : resolve(result as pg.QueryArrayResult),
+      ),
+    );
+  }).catch((error: Error) => {
+    // The driver's trace ends at the socket, and ours names the caller.
+    Error.captureStackTrace(error);
+    throw asUnavailable(error);
+  });
 }
 
 async function inTransaction<Result>(

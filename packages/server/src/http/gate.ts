@@ -5,7 +5,7 @@ import type { FastifyInstance } from 'fastify';
 
 import { formatCount, headerNames, postingOf } from '@outlet-link/domain';
 
-import { personHolding } from '../features/sign-in/people';
+import { tokenReader } from '../features/sign-in/people';
 import type { Services } from '../services';
 import type { Access, Caller, System } from './callers';
 import { Refusal } from './refusal';
@@ -46,6 +46,7 @@ export async function guardRoutes(
   requestsPerMinute: number,
 ): Promise<void> {
   const holders = keyHolders(settings);
+  const personHolding = tokenReader(db);
   await app.register(rateLimit, { global: false });
   const countRequest = app.createRateLimit({
     max: requestsPerMinute,
@@ -59,7 +60,7 @@ export async function guardRoutes(
     const caller =
       holders.find(({ keyDigest }) => timingSafeEqual(keyDigest, tokenDigest))
         ?.system ??
-      (token && (await personHolding(db, token, now)));
+      (token && (await personHolding(token, now)));
     if (!caller) throw new Refusal('unauthenticated', 'Sign in to continue.');
     return caller;
   }

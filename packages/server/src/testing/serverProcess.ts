@@ -8,7 +8,7 @@ import { fileURLToPath } from 'node:url';
 
 import { freePort } from './ports';
 
-const command = fileURLToPath(
+const source = fileURLToPath(
   new URL('../../../cli/src/index.ts', import.meta.url),
 );
 
@@ -31,11 +31,12 @@ const answers = (url: string) =>
  */
 export async function startServerProcess(
   settings: Record<string, string>,
+  command = ['--import', 'tsx', source],
 ): Promise<ServerProcess> {
   const port = settings.PORT ?? String(await freePort());
   const logDir = await mkdtemp(join(tmpdir(), 'outlet-link-log-'));
   const log = await open(join(logDir, 'server.log'), 'w');
-  const child = spawn(process.execPath, ['--import', 'tsx', command, 'serve'], {
+  const child = spawn(process.execPath, [...command, 'serve'], {
     env: { PATH: process.env.PATH, ...settings, PORT: port },
     stdio: ['ignore', log.fd, 'pipe'],
   });

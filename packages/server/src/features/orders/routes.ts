@@ -1,6 +1,6 @@
-import { api, type Order } from '@outlet-link/domain';
+import { api } from '@outlet-link/domain';
 
-import type { Db } from '../../db/database';
+import { replayById } from '../../http/documents';
 import { type Feature, route } from '../../http/route';
 import { acceptDueOrders, changeStatus, discardDraft } from './decisions';
 import { draftsOf, editDraft } from './drafts';
@@ -14,10 +14,7 @@ const supplySide = ['dc_manager', 'back_office', 'warehouse'] as const;
 const bothSides = [...outlet, ...supplySide] as const;
 
 /** Orders are large and edited often, so a replay reads the order again, as it now stands. */
-const byRereading = {
-  keep: (order: Order) => order.id,
-  restore: (id: string, { db }: { db: Db }) => rereadOrder(db, id),
-};
+const byRereading = replayById(rereadOrder);
 
 export const orders: Feature = {
   routes: [

@@ -2,10 +2,11 @@ import { createHash } from 'node:crypto';
 
 import type { Profile } from '@outlet-link/domain';
 
+import { batched } from '../../db/batched';
 import type { Db } from '../../db/database';
 import type { Caller } from '../../http/callers';
 import { Refusal } from '../../http/refusal';
-import { earlier, minute } from '../../time';
+import { minute } from '../../time';
 
 const accessTokenLife = 15 * minute;
 
@@ -36,22 +37,7 @@ export const inactiveAccount = (): Refusal =>
 export const isActive = (profile: StoredProfile): profile is Profile =>
   profile.active && profile.role !== null;
 
-/** Read afresh on every request, so that a reset, a move or a disabled account bites at once. */
-export async function personHolding(
-  db: Db,
-  accessToken: string,
-  now: Date,
-): Promise<Caller | undefined> {
-  const [row] = await db.query<StoredProfile & { signInId: string }>(
-    `select t.sign_in_id, ${profileColumns}
-     from token_pairs t
-     join sign_ins s on s.id = t.sign_in_id
-     join profiles p on p.id = s.profile_id ${workplaceJoin}
-     where t.access_hash = $1 and t.issued_at > $2`,
-    [hashOf(accessToken), earlier(now, accessTokenLife)],
-  );
-  if (!row) return undefined;
-  const { signInId, ...profile } = row;
+function callerOf(signInId: string, profile: StoredProfile): Caller {
   if (!isActive(profile)) throw inactiveAccount();
   return {
     kind: profile.role,
@@ -61,5 +47,32 @@ export async function personHolding(
     locationId: profile.location.id,
     dcId: profile.dcId ?? profile.location.id,
     profile,
+  };
+}
+
+/** Finds who holds an access token: afresh each time, so that a reset, a move or a disabled account bites at once. */
+export function tokenReader(
+  db: Db,
+): (accessToken: string, now: Date) => Promise<Caller | undefined> {
+  const find = batched(async hashes => {
+    // The sub-select hides the list's length, so PostgreSQL keeps one plan instead of making one a call.
+    const rows = await db.query<
+      StoredProfile & { accessHash: string; issuedAt: string; signInId: string }
+    >(
+      `select t.access_hash, t.issued_at, t.sign_in_id, ${profileColumns}
+       from token_pairs t
+       join sign_ins s on s.id = t.sign_in_id
+       join profiles p on p.id = s.profile_id ${workplaceJoin}
+       where t.access_hash = any((select $1::text[])::text[])`,
+      [hashes],
+    );
+    return new Map(rows.map(row => [row.accessHash, row]));
+  });
+  return async (accessToken, now) => {
+    const row = await find(hashOf(accessToken));
+    if (!row) return undefined;
+    const { accessHash, issuedAt, signInId, ...profile } = row;
+    const age = now.getTime() - Date.parse(issuedAt);
+    return age < accessTokenLife ? callerOf(signInId, profile) : undefined;
   };
 }
