@@ -23,6 +23,10 @@
       #root {
         display: flex;
       }
+      /* A closed drawer or toast lies off screen: hidden overflow could still be scrolled to it. */
+      #root > div {
+        overflow: clip !important;
+      }
       /* Cards clip their rows, so the focus ring is drawn inside. */
       :focus-visible {
         outline-offset: -2px;

@@ -5,7 +5,6 @@ import { migrations } from './migrations';
 
 export async function openDatabase(
   driver: SqlDriver,
-  scripts: readonly string[] = migrations,
 ): Promise<Database> {
   // FULL, because "saved" must survive a flat battery. The cache holds the search index.
   await driver.execAsync(`
@@ -19,11 +18,11 @@ export async function openDatabase(
     sql.one<{ user_version: number }>('PRAGMA user_version'),
   );
   const format = stored?.user_version ?? 0;
-  if (format > scripts.length) throw new Error(i18n.t('errors.newerData'));
-  if (format < scripts.length) {
+  if (format > migrations.length) throw new Error(i18n.t('errors.newerData'));
+  if (format < migrations.length) {
     await db.write(async tx => {
-      for (const script of scripts.slice(format)) await tx.script(script);
-      await tx.script(`PRAGMA user_version = ${scripts.length}`);
+      for (const script of migrations.slice(format)) await tx.script(script);
+      await tx.script(`PRAGMA user_version = ${migrations.length}`);
     });
   }
   return db;

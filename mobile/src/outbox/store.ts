@@ -189,9 +189,9 @@ export class OutboxStore {
   }
 
   refuse(tx: Transaction, item: OutboxItem, problem: Problem): Promise<void> {
-    // The server checks who is asking (403) before it looks for an earlier
+    // The server checks the caller's role before it looks for an earlier
     // success. Any other refusal proves that no attempt took effect.
-    const unanswered = problem.status === 403 ? 'unanswered - 1' : '0';
+    const unanswered = problem.code === 'forbidden' ? 'unanswered - 1' : '0';
     return this.update(
       tx,
       item,
