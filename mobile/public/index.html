@@ -20,8 +20,10 @@
         overflow: hidden;
         overscroll-behavior: none;
       }
+      /* Unlike the body, a clipped box cannot be scrolled towards the hidden toast. */
       #root {
         display: flex;
+        overflow: clip;
       }
       /* A closed drawer or toast lies off screen: hidden overflow could still be scrolled to it. */
       #root > div {

@@ -19,6 +19,7 @@ export type Routes = {
   Product: { id: string; channel: OrderChannel };
   OrderSheet: { channel: OrderChannel };
   Drafts: undefined;
+  VanSales: undefined;
   Draft: { channel: OrderChannel };
   Orders: { type?: 'van_sales' } | undefined;
   Order: { id: string; justSubmitted?: boolean };

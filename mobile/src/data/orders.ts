@@ -48,6 +48,8 @@ export function orderList(query: OrdersQuery): Source<OrderSummary[]> {
   );
 }
 
+export const vanSalesOrders = orderList({ type: 'van_sales' });
+
 const openQuery: OrdersQuery = { status: 'open', limit: 200 };
 
 export const openOrders = listSource(orders, api.orders, {

@@ -11,7 +11,7 @@ import { outletReturns } from './returnWrites';
 import { schedule } from './schedule';
 import { stops } from './stops';
 import { transferViews } from './transfers';
-import { usualItems } from './usualItems';
+import { usualItems, vanSalesOrders } from './usualItems';
 import { writeOffList } from './writeOffs';
 
 const byRole: Record<Role, readonly Source<unknown>[]> = {
@@ -26,6 +26,7 @@ const byRole: Record<Role, readonly Source<unknown>[]> = {
     transferViews.incoming,
     transferViews.outgoing,
     outletReturns,
+    vanSalesOrders,
     writeOffList,
   ],
   driver: [stops],

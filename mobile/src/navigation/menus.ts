@@ -1,6 +1,6 @@
 import type { TextKey } from '@/i18n';
 import type { PlainRoute } from '@/routes';
-import { documentEmblems, type Emblem } from '@/theme';
+import { documentEmblems, type Emblem, lineEmblems } from '@/theme';
 
 export interface MenuEntry extends Emblem {
   route: PlainRoute;
@@ -32,6 +32,11 @@ const outlet: MenuEntry[] = [
   transfers,
   { route: 'Returns', label: 'returns.title', ...documentEmblems.return },
   writeOffs,
+  {
+    route: 'VanSales',
+    label: 'common.dcLines.van_sales',
+    ...lineEmblems.van_sales,
+  },
 ];
 
 const driver: MenuEntry[] = [

@@ -19,6 +19,7 @@ import { DraftsScreen } from '@/features/ordering/screens/DraftsScreen';
 import { OrderScreen } from '@/features/ordering/screens/OrderScreen';
 import { OrderSheetScreen } from '@/features/ordering/screens/OrderSheetScreen';
 import { OrdersScreen } from '@/features/ordering/screens/OrdersScreen';
+import { VanSalesScreen } from '@/features/ordering/screens/VanSalesScreen';
 import { ReceiptScreen } from '@/features/receiving/screens/ReceiptScreen';
 import { NewReturnScreen } from '@/features/returns/screens/NewReturnScreen';
 import { ReturnQueueScreen } from '@/features/returns/screens/ReturnQueueScreen';
@@ -47,6 +48,7 @@ export const screens: {
   Product: ProductScreen,
   OrderSheet: OrderSheetScreen,
   Drafts: DraftsScreen,
+  VanSales: VanSalesScreen,
   Draft: DraftScreen,
   Orders: OrdersScreen,
   Order: OrderScreen,

@@ -7,7 +7,7 @@ import { outletReturns } from '@/data/returnWrites';
 import { isUnderWay, transferViews } from '@/data/transfers';
 import type { TextKey } from '@/i18n';
 import type { PlainRoute } from '@/routes';
-import { documentEmblems, type Emblem } from '@/theme';
+import { documentEmblems, type Emblem, lineEmblems } from '@/theme';
 
 export interface HomeTile extends Emblem {
   route: PlainRoute;
@@ -57,4 +57,9 @@ export const tiles: HomeTile[] = [
     useCount: counting(outletReturns, all => all.filter(isOpenReturn).length),
   },
   { route: 'WriteOffs', label: 'writeOffs.title', ...documentEmblems.writeOff },
+  {
+    route: 'VanSales',
+    label: 'common.dcLines.van_sales',
+    ...lineEmblems.van_sales,
+  },
 ];

@@ -103,6 +103,15 @@ export const ordering = {
     keep: 'Keep order',
     cancelled: '{{number}} cancelled',
   },
+  vanSales: {
+    next: 'Next cut-off',
+    list: 'Purchase orders',
+    empty: 'No purchase orders yet',
+    emptyHint:
+      'A Van Sales order may mix every line that your home DC supplies.',
+    new: 'New Van Sales order',
+    resume: 'Continue draft',
+  },
   again: {
     action: 'Order again',
     title_one: 'Add {{count, number}} line to the {{line}} draft?',

@@ -6,7 +6,7 @@ import { type DeliverySummary, labelsQuery } from '@outlet-link/domain';
 import { Button, Notice, Row, Section, Sheet } from '@/components';
 import { fetchLabels } from '@/data/dc';
 import { useAccount } from '@/data/hooks';
-import { openPdf } from '@/platform/pdf';
+import { shareFile } from '@/platform/share';
 
 const papers = labelsQuery.shape.paper.unwrap().options;
 
@@ -27,7 +27,11 @@ export function LabelsButton({
   async function print(paper: (typeof papers)[number]) {
     try {
       // The sheet stays meanwhile: iOS cannot show its share sheet over one that is closing.
-      await openPdf(number, await fetchLabels(account, id, { paper }));
+      await shareFile({
+        name: `${number}.pdf`,
+        mimeType: 'application/pdf',
+        content: await fetchLabels(account, id, { paper }),
+      });
       close();
     } catch (error) {
       setFailure((error as Error).message);

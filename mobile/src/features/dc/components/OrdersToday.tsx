@@ -1,14 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import {
-  type Dashboard,
-  firstOpenWindow,
-  type OrderChannel,
-} from '@outlet-link/domain';
+import { type Dashboard, type OrderChannel } from '@outlet-link/domain';
 
 import { Row, Section } from '@/components';
 import { useData, useTime } from '@/data/hooks';
-import { schedule } from '@/data/schedule';
+import { schedule, windowOf } from '@/data/schedule';
 import { useNavigation } from '@/routes';
 import { lineEmblems } from '@/theme';
 
@@ -18,12 +14,10 @@ export function OrdersToday({ lines }: Pick<Dashboard, 'lines'>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const time = useTime();
-  const schedules = useData(schedule).data?.lines;
+  const { data: supply } = useData(schedule);
 
   function nextCutoff(channel: OrderChannel) {
-    const { windows = [] } =
-      schedules?.find(({ dcLine }) => dcLine === channel) ?? {};
-    const open = firstOpenWindow(windows, time.now);
+    const open = windowOf(supply, channel, time.now);
     return (
       open &&
       t('dc.dashboard.nextCutoff', { deadline: time.deadline(open.cutoffAt) })

@@ -1,21 +1,24 @@
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import { openPdf } from '@/platform/pdf';
+import { shareFile } from '@/platform/share';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
-const pdf = text => new TextEncoder().encode(`%PDF ${text}`);
+const pdf = text => ({
+  name: 'DL-10001.pdf',
+  mimeType: 'application/pdf',
+  content: new TextEncoder().encode(`%PDF ${text}`),
+});
 
 test('a PDF reaches the share sheet as a file, and a later copy replaces it', async () => {
-  await openPdf('DL-10001', pdf('on A4 sheets'));
-  await openPdf('DL-10001', pdf('labels'));
+  await shareFile(pdf('on A4 sheets'));
+  await shareFile(pdf('labels'));
 
   const [uri, options] = shareAsync.mock.lastCall;
   expect(uri).toMatch(/^file:.*\/DL-10001\.pdf$/);
   expect(options).toMatchObject({
     mimeType: 'application/pdf',
-    UTI: 'com.adobe.pdf',
   });
   expect(await new File(uri).text()).toBe('%PDF labels');
 });
