@@ -20,7 +20,7 @@ const { status } = spawnSync(
   [
     'node_modules/vitest/vitest.mjs',
     'run',
-    ...(chosen.length ? chosen : ['packages/server']),
+    ...(chosen.length ? chosen : ['packages']),
   ],
   {
     stdio: 'inherit',
