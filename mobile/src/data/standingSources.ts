@@ -5,13 +5,13 @@ import type { Source } from './core/source';
 import { dashboard } from './dc';
 import { currentDeliveries } from './deliveries';
 import { drafts } from './drafts';
-import { openOrders, orderList } from './orders';
+import { openOrders, orderList, vanSalesOrders } from './orders';
 import { recentReceipts } from './receipts';
 import { outletReturns } from './returnWrites';
 import { schedule } from './schedule';
 import { stops } from './stops';
 import { transferViews } from './transfers';
-import { usualItems, vanSalesOrders } from './usualItems';
+import { usualItems } from './usualItems';
 import { writeOffList } from './writeOffs';
 
 const byRole: Record<Role, readonly Source<unknown>[]> = {
