@@ -3,6 +3,7 @@ export * from './api';
 export * from './catalogue';
 export * from './chain';
 export * from './codes';
+export * from './counting';
 export * from './dashboard';
 export * from './deliveries';
 export * from './drafts';

@@ -27,6 +27,10 @@ export type Routes = {
   // Lines and scanning
 
   // Receiving
+  Receiving: undefined;
+  /** `code` was read by a handheld scanner before this screen opened. */
+  ReceivingScan: { deliveryId?: string; typing?: boolean; code?: string };
+  CheckLines: { deliveryId: string };
   Receipt: { id: string };
 
   // Sync and write-offs

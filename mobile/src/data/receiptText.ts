@@ -3,13 +3,15 @@ import type { TFunction } from 'i18next';
 import {
   type Amount,
   amountOf,
+  type CountField,
+  countFields,
+  type Problem,
   type ReceiptLine,
   type Unit,
-  units,
 } from '@outlet-link/domain';
 
 export interface Difference {
-  kind: 'short' | 'extra' | 'damaged';
+  kind: CountField;
   amount: Amount;
 }
 
@@ -20,7 +22,7 @@ export function differencesOf(line: ReceiptLine): Difference[] {
     extra: line.receivedQty - line.expectedQty,
     damaged: line.damagedQty,
   };
-  return (['short', 'extra', 'damaged'] as const)
+  return countFields
     .filter(kind => pieces[kind] > 0)
     .map(kind => ({ kind, amount: amountOf(pieces[kind], line, line.unit) }));
 }
@@ -39,8 +41,11 @@ export function differenceText(
   });
 }
 
-/** The largest unit, up to the shipped one, in which all these pieces are whole numbers. */
-export function unitFor(line: ReceiptLine, ...pieces: number[]): Unit {
-  const needed = pieces.map(count => amountOf(count, line, line.unit).unit);
-  return units.findLast(unit => needed.includes(unit)) ?? line.unit;
+export function refusalText(
+  { receivedByName, detail }: Problem,
+  t: TFunction,
+): string {
+  return receivedByName
+    ? t('receiving.alreadyReceivedBy', { name: receivedByName })
+    : detail;
 }

@@ -16,7 +16,7 @@ import { detailSource, type DocumentKind, keepWritten } from './core/documents';
 import { isRecent, listSource } from './core/lists';
 import { derivedSource, type Source } from './core/source';
 import { deliveries } from './deliveries';
-import { differencesOf, differenceText } from './receiptText';
+import { differencesOf, differenceText, refusalText } from './receiptText';
 
 export const receipts: DocumentKind<ReceiptSummary, Receipt> = {
   name: 'receipt',
@@ -110,6 +110,7 @@ export const receiptWrites: WriteKind<MadeReceipt> = {
     return {
       title: t('receiving.receipt.for', { delivery: deliveryNumber }),
       emblem: 'receipt',
+      reason: problem ? refusalText(problem, t) : undefined,
       link: {
         label: t('receiving.viewReceipt'),
         route: 'Receipt',

@@ -8,6 +8,7 @@ import { drafts } from './drafts';
 import { openOrders, orderList, vanSalesOrders } from './orders';
 import { recentReceipts } from './receipts';
 import { outletReturns } from './returnWrites';
+import { keptScans } from './scans';
 import { schedule } from './schedule';
 import { stops } from './stops';
 import { transferViews } from './transfers';
@@ -23,6 +24,7 @@ const byRole: Record<Role, readonly Source<unknown>[]> = {
     orderList({}),
     currentDeliveries,
     recentReceipts,
+    keptScans,
     transferViews.incoming,
     transferViews.outgoing,
     outletReturns,

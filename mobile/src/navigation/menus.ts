@@ -29,6 +29,7 @@ const outlet: MenuEntry[] = [
   { route: 'Catalogue', label: 'home.newOrder', ...documentEmblems.newOrder },
   { route: 'Drafts', label: 'ordering.drafts.title', ...documentEmblems.draft },
   { route: 'Orders', label: 'ordering.orders.title', ...documentEmblems.order },
+  { route: 'Receiving', label: 'receiving.title', ...documentEmblems.receipt },
   transfers,
   { route: 'Returns', label: 'returns.title', ...documentEmblems.return },
   writeOffs,

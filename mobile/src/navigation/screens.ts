@@ -20,7 +20,10 @@ import { OrderScreen } from '@/features/ordering/screens/OrderScreen';
 import { OrderSheetScreen } from '@/features/ordering/screens/OrderSheetScreen';
 import { OrdersScreen } from '@/features/ordering/screens/OrdersScreen';
 import { VanSalesScreen } from '@/features/ordering/screens/VanSalesScreen';
+import { CheckLinesScreen } from '@/features/receiving/screens/CheckLinesScreen';
 import { ReceiptScreen } from '@/features/receiving/screens/ReceiptScreen';
+import { ReceivingScreen } from '@/features/receiving/screens/ReceivingScreen';
+import { ScanScreen } from '@/features/receiving/screens/ScanScreen';
 import { NewReturnScreen } from '@/features/returns/screens/NewReturnScreen';
 import { ReturnQueueScreen } from '@/features/returns/screens/ReturnQueueScreen';
 import { ReturnScreen } from '@/features/returns/screens/ReturnScreen';
@@ -56,6 +59,9 @@ export const screens: {
   // Lines and scanning
 
   // Receiving
+  Receiving: ReceivingScreen,
+  ReceivingScan: ScanScreen,
+  CheckLines: CheckLinesScreen,
   Receipt: ReceiptScreen,
 
   // Sync and write-offs

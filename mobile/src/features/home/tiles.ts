@@ -1,6 +1,7 @@
+import { arrivals, isDue } from '@/data/arrivals';
 import type { Source } from '@/data/core/source';
 import { drafts } from '@/data/drafts';
-import { useData } from '@/data/hooks';
+import { useData, useTime } from '@/data/hooks';
 import { openOrders } from '@/data/orders';
 import { isOpenReturn } from '@/data/returns';
 import { outletReturns } from '@/data/returnWrites';
@@ -40,7 +41,16 @@ export const tiles: HomeTile[] = [
     ...documentEmblems.order,
     useCount: counting(openOrders, open => open.length),
   },
-
+  {
+    route: 'Receiving',
+    label: 'receiving.title',
+    ...documentEmblems.receipt,
+    useCount() {
+      const today = useTime().date();
+      const { data = [] } = useData(arrivals);
+      return data.filter(arrival => isDue(arrival, today)).length || undefined;
+    },
+  },
   {
     route: 'Transfers',
     label: 'transfers.title',

@@ -5,6 +5,7 @@ import { isDifference, printedCode } from '@outlet-link/domain';
 import { Notice, Row, Section, StatusChip } from '@/components';
 import { useProfile, useTime } from '@/data/hooks';
 import type { ShownReceipt } from '@/data/receipts';
+import { refusalText } from '@/data/receiptText';
 import { useNavigation } from '@/routes';
 import { documentEmblems } from '@/theme';
 
@@ -24,7 +25,7 @@ function QueuedNotice({ problem }: NonNullable<ShownReceipt['queued']>) {
     <Notice
       tone="danger"
       title={t('receiving.receipt.refused')}
-      message={t('receiving.receipt.kept', { reason: problem.detail })}
+      message={t('receiving.receipt.kept', { reason: refusalText(problem, t) })}
       actions={[
         !!receiptId && {
           label: t('receiving.viewReceipt'),
@@ -39,8 +40,9 @@ function QueuedNotice({ problem }: NonNullable<ShownReceipt['queued']>) {
 export function ReceiptHead({ receipt }: { receipt: ShownReceipt }) {
   const { t } = useTranslation();
   const time = useTime();
+  const navigation = useNavigation();
   const { role } = useProfile();
-  const { pallets, queued, createdAt, orderId } = receipt;
+  const { pallets, queued, createdAt, orderId, toId } = receipt;
   const missing = pallets.filter(({ status }) => status === 'missing');
   const faultless = missing.length === 0 && !receipt.lines.some(isDifference);
   return (
@@ -71,6 +73,12 @@ export function ReceiptHead({ receipt }: { receipt: ShownReceipt }) {
         <Row
           label={t(`receiving.receipt.${orderId ? 'order' : 'transfer'}`)}
           value={receipt.reference}
+          chevron
+          onPress={() =>
+            orderId
+              ? navigation.navigate('Order', { id: orderId })
+              : toId && navigation.navigate('Transfer', { id: toId })
+          }
         />
         {pallets.length > 0 && (
           <Row

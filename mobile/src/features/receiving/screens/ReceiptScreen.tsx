@@ -7,7 +7,7 @@ import { useData } from '@/data/hooks';
 import { receiptDetail, type ShownReceipt } from '@/data/receipts';
 import type { ScreenProps } from '@/routes';
 
-import { CountedLine } from '../components/CountedLine';
+import { LineCounts } from '../components/LineCounts';
 import { ReceiptHead } from '../components/ReceiptHead';
 import { lineSections } from '../lineSections';
 
@@ -27,7 +27,7 @@ export function ReceiptScreen({ route }: ScreenProps<'Receipt'>) {
       above={receipt => <ReceiptHead receipt={receipt} />}
       sections={({ lines }) => lineSections(lines, isDifference, t)}
       keyOf={line => line.productId}
-      renderItem={line => <CountedLine line={line} />}
+      renderItem={line => <LineCounts line={line} />}
     />
   );
 }

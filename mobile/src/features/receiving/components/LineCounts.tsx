@@ -3,21 +3,37 @@ import { StyleSheet, View } from 'react-native';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
-import { amountOf, piecesOf, type ReceiptLine } from '@outlet-link/domain';
+import {
+  amountOf,
+  commonUnit,
+  type CountFault,
+  piecesOf,
+  type ReceiptLine,
+  type Unit,
+} from '@outlet-link/domain';
 
 import { Chip, Icon, Row } from '@/components';
-import { differencesOf, differenceText, unitFor } from '@/data/receiptText';
+import { differencesOf, differenceText } from '@/data/receiptText';
+import { ProductPicture } from '@/features/lines';
 import { space } from '@/theme';
 
 const tones = { short: 'warning', extra: 'accent', damaged: 'danger' } as const;
 
+export type Counts = ReceiptLine & {
+  orderedPieces?: number;
+  fault?: CountFault;
+};
+
 interface Props {
-  line: ReceiptLine & { orderedPieces?: number };
-  onPress?(productId: string): void;
+  line: Counts;
+  onPress?(line: Counts): void;
 }
 
-function countsText(line: Props['line'], t: TFunction): string {
-  const unit = unitFor(line, line.expectedQty, line.receivedQty);
+const unitOf = (line: ReceiptLine): Unit =>
+  commonUnit([line.expectedQty, line.receivedQty], line, line.unit);
+
+function countsText(line: Counts, t: TFunction): string {
+  const unit = unitOf(line);
   const size = piecesOf({ unit, qty: 1 }, line);
   const wording =
     line.receivedQty === line.expectedQty ? 'asExpected' : 'counted';
@@ -25,7 +41,10 @@ function countsText(line: Props['line'], t: TFunction): string {
     expected: t(`common.quantity.${unit}`, { count: line.expectedQty / size }),
     received: line.receivedQty / size,
   });
-  if (line.orderedPieces === undefined) return counts;
+  // Beside a chip there is room for the order only when it is news.
+  const isNews =
+    wording === 'asExpected' || line.orderedPieces !== line.expectedQty;
+  if (line.orderedPieces === undefined || !isNews) return counts;
   const ordered = amountOf(line.orderedPieces, line, unit);
   return t('receiving.line.ordered', {
     counts,
@@ -37,16 +56,24 @@ function countsText(line: Props['line'], t: TFunction): string {
 }
 
 /** A line's quantities, with a tick or with what is wrong. */
-export const CountedLine = memo(function CountedLine({ line, onPress }: Props) {
+export const LineCounts = memo(function LineCounts({ line, onPress }: Props) {
   const { t } = useTranslation();
   const differences = differencesOf(line);
-  const unit = unitFor(line, line.expectedQty, line.receivedQty);
+  const unit = unitOf(line);
   return (
     <Row
       label={line.name}
-      detail={countsText(line, t)}
+      testID={`line-${line.sku}`}
+      leading={<ProductPicture productId={line.productId} />}
+      detail={line.fault ? line.sku : countsText(line, t)}
       value={
-        differences.length === 0 ? (
+        line.fault ? (
+          <Chip
+            tone="danger"
+            icon="alert-circle"
+            label={t('receiving.check.faulty')}
+          />
+        ) : differences.length === 0 ? (
           <Icon name="check" tone="success" />
         ) : (
           <View style={styles.chips}>
@@ -60,7 +87,7 @@ export const CountedLine = memo(function CountedLine({ line, onPress }: Props) {
           </View>
         )
       }
-      onPress={onPress && (() => onPress(line.productId))}
+      onPress={onPress && (() => onPress(line))}
     />
   );
 });

@@ -1,0 +1,120 @@
+import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+
+import {
+  amountOf,
+  type CountedLine,
+  countFields,
+  countingUnits,
+  type LineEntry,
+  mostOf,
+  piecesOf,
+  type Unit,
+  withTyped,
+  withUnit,
+} from '@outlet-link/domain';
+
+import { Cell, notify, Row, Stepper, Tabs, Text } from '@/components';
+import { space } from '@/theme';
+
+interface Props {
+  line: CountedLine;
+  onChange(entry: LineEntry): void;
+}
+
+function Figures({ line }: Pick<Props, 'line'>) {
+  const { t } = useTranslation();
+  const figures = [
+    ['ordered', line.orderedPieces],
+    ['expected', line.expectedQty],
+    ['received', line.receivedQty],
+  ] as const;
+  return (
+    <View style={styles.figures}>
+      {figures.map(([name, pieces]) => {
+        const { unit, qty } = amountOf(pieces, line, line.entry.unit);
+        const unreadable = name === 'received' && line.fault;
+        return (
+          <View key={name} accessible style={styles.figure}>
+            <Text variant="caption" tone="muted">
+              {t(`receiving.check.${name}`)}
+            </Text>
+            <Text variant="strong">
+              {unreadable ? '–' : t(`common.quantity.${unit}`, { count: qty })}
+            </Text>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+/** Opens under its line. Each key press is reported, so nothing is left in a field at Confirm. */
+export function CountEditor({ line, onChange }: Props) {
+  const { t } = useTranslation();
+  const { entry, fault } = line;
+  const units = countingUnits(line);
+
+  const unitSize = piecesOf({ unit: entry.unit, qty: 1 }, line);
+  const most = mostOf(line);
+
+  function switchUnit(unit: Unit) {
+    const switched = withUnit(line, unit);
+    if (switched) return onChange(switched);
+    const words = t(`common.unitWords.${unit}`, { count: 2 });
+    notify(t('receiving.check.notWholeUnits', { units: words }), {
+      tone: 'warning',
+    });
+  }
+
+  return (
+    <>
+      <Cell style={styles.head}>
+        <Figures line={line} />
+        {units.length > 1 && (
+          <Tabs
+            label={t('receiving.check.unit')}
+            options={units.map(value => ({
+              value,
+              label: t(`common.units.${value}`),
+            }))}
+            value={entry.unit}
+            onChange={switchUnit}
+          />
+        )}
+      </Cell>
+      {countFields.map(field => {
+        const label = t(`receiving.check.fields.${field}`);
+        const cause = fault?.field === field ? fault.cause : undefined;
+        return (
+          <Row
+            key={field}
+            label={label}
+            detail={
+              cause &&
+              t(
+                `receiving.check.faults.${cause === 'too_many' ? field : cause}`,
+              )
+            }
+            detailTone="danger"
+            value={
+              <Stepper
+                label={label}
+                value={entry[field]}
+                max={Math.floor(most[field] / unitSize)}
+                invalid={!!cause}
+                onChangeText={typed => onChange(withTyped(entry, field, typed))}
+              />
+            }
+          />
+        );
+      })}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: { gap: space.md },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  figure: { flexGrow: 1 },
+});
