@@ -3,6 +3,7 @@ import {
   isUnusuallyLarge,
   type Line,
   piecesOf,
+  type Product,
   type QuantityError,
   type QuantityRule,
   readQuantity,
@@ -15,7 +16,7 @@ import type { LineChange, LineProduct } from '@/data/lineChanges';
 
 /** A product in a list of quantities, with or without a line so far. */
 export interface QuantityItem {
-  product: LineProduct;
+  product: LineProduct & Partial<Pick<Product, 'photoPaths'>>;
   rule: QuantityRule;
   /** Offered while there is no line. */
   unit: Unit;

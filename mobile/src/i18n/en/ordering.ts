@@ -16,7 +16,7 @@ export const ordering = {
     title: '{{line}} draft',
     sheet: 'Order sheet',
     catalogue: 'Catalogue',
-    setBy: 'set by {{name}}',
+    setBy: 'by {{name}}',
     changed:
       'This draft changed while you were reviewing it. Check it, then submit again.',
     submittedBy: '{{name}} submitted this draft as {{number}}.',

@@ -10,7 +10,8 @@ import {
   type Unit,
 } from '@outlet-link/domain';
 
-import { Row, Text } from '@/components';
+import { Picture, Row, Text } from '@/components';
+import { usePhoto } from '@/data/hooks';
 import { i18n } from '@/i18n';
 import { makeStyles, radius, size, space, type Tone } from '@/theme';
 
@@ -22,7 +23,6 @@ import {
   sumText,
   usualText,
 } from '../lineText';
-import { ProductPicture } from './ProductPicture';
 
 interface Props extends QuantityItem {
   keying: Keying;
@@ -73,6 +73,7 @@ export const QuantityRow = memo(function QuantityRow(props: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
+  const photo = usePhoto(product.photoPaths?.[0], 'thumb');
   const item = { product, rule, line, usual, unit: props.unit };
   const entry = useSyncExternalStore(keying.subscribe, () =>
     keying.entry?.item.product.id === product.id ? keying.entry : undefined,
@@ -98,7 +99,7 @@ export const QuantityRow = memo(function QuantityRow(props: Props) {
   return (
     <Row
       testID={`line-${product.sku}`}
-      leading={<ProductPicture productId={product.id} />}
+      leading={<Picture source={photo} />}
       label={product.name}
       detail={error ?? detail.text}
       detailTone={error ? 'danger' : detail.tone}
