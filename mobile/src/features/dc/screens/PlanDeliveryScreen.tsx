@@ -106,7 +106,7 @@ function PlanForm({
     return (
       <Row
         label={line.name}
-        detail={error ?? `${line.sku} · ${t('dc.plan.unshipped', { amount })}`}
+        detail={error ?? `${line.sku}\n${t('dc.plan.unshipped', { amount })}`}
         detailTone={error ? 'danger' : 'muted'}
         trailing={
           <Stepper

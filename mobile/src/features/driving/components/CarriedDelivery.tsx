@@ -21,7 +21,6 @@ export function CarriedDelivery({ delivery, onMark }: Props) {
   const {
     channel,
     number,
-    reference,
     palletCount,
     pallets,
     failureReason,
@@ -40,11 +39,7 @@ export function CarriedDelivery({ delivery, onMark }: Props) {
         {...(channel ? lineEmblems[channel] : documentEmblems.transfer)}
         strong
         label={channel ? t(`common.dcLines.${channel}`) : t('driving.transfer')}
-        detail={[
-          number,
-          reference,
-          t('common.pallets', { count: palletCount }),
-        ].join(' · ')}
+        detail={`${number} · ${t('common.pallets', { count: palletCount })}`}
         value={
           <ProgressChips status={delivery.status} unsent={delivery.unsent} />
         }

@@ -21,15 +21,11 @@ export function ReturnRow({ summary, time, namesOutlet }: Props) {
   const navigation = useNavigation();
   const { id, number, kind, status, unsent, location, lineCount, createdAt } =
     summary;
-  const facts = [
-    number,
-    t('common.lines', { count: lineCount }),
-    time.moment(createdAt),
-  ];
+  const facts = [number, t('common.lines', { count: lineCount })];
   return (
     <Row
       label={namesOutlet ? location.name : t(`returns.kinds.${kind}`)}
-      detail={facts.filter(Boolean).join(' · ')}
+      detail={`${facts.filter(Boolean).join(' · ')}\n${time.moment(createdAt)}`}
       value={
         <ProgressChips status={number ? status : undefined} unsent={unsent} />
       }

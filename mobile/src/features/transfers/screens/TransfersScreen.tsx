@@ -48,11 +48,7 @@ export function TransfersScreen({ navigation }: ScreenProps<'Transfers'>) {
       renderItem={transfer => (
         <Row
           label={labelOf(transfer)}
-          detail={[
-            transfer.number,
-            t('common.lines', { count: transfer.lineCount }),
-            time.moment(transfer.createdAt),
-          ].join(' · ')}
+          detail={`${transfer.number} · ${t('common.lines', { count: transfer.lineCount })}\n${time.moment(transfer.createdAt)}`}
           value={<StatusChip status={transfer.status} />}
           chevron
           onPress={() => navigation.navigate('Transfer', { id: transfer.id })}
