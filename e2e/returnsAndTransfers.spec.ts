@@ -132,7 +132,7 @@ test('A Van Sales order mixes lines, and is listed as a purchase order and in Or
   await tap(outlet, 'New Van Sales order');
   await addLine(outlet, pizza, 2);
   await addLine(outlet, spaghetti, 3);
-  await submitDraft(outlet);
+  await submitDraft(outlet, '2 lines · 84 pieces');
 
   const listed = /^OR-\d+ · Van Sales For Thu 7 Jan, AM · 2 lines Submitted$/;
   await goTo(outlet, 'Orders');

@@ -51,7 +51,7 @@ test('A whole day, from an order to a completed return, with three accounts', as
     await tap(outlet, /^Frozen/);
     await addLine(outlet, pizza, 5);
     await tap(outlet, /^Review draft/);
-    await submitDraft(outlet);
+    await submitDraft(outlet, '1 line · 60 pieces');
     await expectOrderAt();
     await expectFigures(manager, [1, 0, 0, 0]);
     await expect(

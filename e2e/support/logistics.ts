@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { expect, openFromMenu } from './test';
+import { expect, openFromMenu, shown } from './test';
 
 type Name = string | RegExp;
 
@@ -28,10 +28,11 @@ export async function addLine(page: Page, sku: string, qty: number) {
   await page.getByRole('searchbox').fill(sku);
   await page.getByTestId(`line-${sku}`).click();
   await tap(page, String(qty));
-  await tap(page, 'Done');
+  await tap(page, /^(Done|Next)$/);
 }
 
-export async function submitDraft(page: Page) {
+export async function submitDraft(page: Page, totals: string) {
+  await expect(shown(page, totals)).toBeVisible();
   await tap(page, 'Submit order');
   await tapInSheet(page, /^Submit for/);
   await expect(page.getByRole('heading', { name: /^OR-/ })).toBeVisible();
