@@ -67,7 +67,10 @@ function count({ scanned }: Tally, arrival: Arrival, key: string): Finding {
 
 function setFlag(current: Tally, flag: Flag, raised: boolean): void {
   const others = current.flags.filter(({ key }) => key !== flag.key);
-  current.flags = raised ? [flag, ...others] : others;
+  const { finding } = flag;
+  // A second scan is its own delivery's business, and ends with it.
+  const under = finding.kind === 'duplicate' ? finding.delivery.id : flag.under;
+  current.flags = raised ? [{ ...flag, under }, ...others] : others;
 }
 
 /**

@@ -2,17 +2,19 @@ import { useEffect, useRef } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 
 import { useInFront } from './foreground';
+import type { HandheldScannerProps } from './HandheldScanner.types';
 
 /**
  * Hears a scanner that types a code and presses Enter. A phone gives key presses
  * only to a focused field, so this is an unseen one that opens no keyboard.
  */
-export function HandheldScanner({ onCode }: { onCode(code: string): void }) {
+export function HandheldScanner({ onCode, besideField }: HandheldScannerProps) {
   const field = useRef<TextInput>(null);
   const inFront = useInFront();
   useEffect(() => {
     if (inFront) field.current?.focus();
-  }, [inFront]);
+  }, [inFront, besideField]);
+  if (besideField) return null;
   return (
     <TextInput
       ref={field}

@@ -1,10 +1,12 @@
 import { useEffect, useEffectEvent } from 'react';
 
+import type { HandheldScannerProps } from './HandheldScanner.types';
+
 /** A longer pause between keys starts a new code, so that a stray key does not spoil the next scan. */
 const longestPauseMs = 1_000;
 
 /** Hears a scanner that types a code and presses Enter, unless a field has the focus. */
-export function HandheldScanner({ onCode }: { onCode(code: string): void }) {
+export function HandheldScanner({ onCode }: HandheldScannerProps) {
   const report = useEffectEvent(onCode);
   useEffect(() => {
     let typed = '';

@@ -55,7 +55,9 @@ export function ScannerPane({ scanner, hint }: Props) {
   return (
     <View>
       {active && <KeepAwake />}
-      {active && <HandheldScanner onCode={scanner.submit} />}
+      {active && (
+        <HandheldScanner onCode={scanner.submit} besideField={typing} />
+      )}
       <View
         accessible
         role="img"
