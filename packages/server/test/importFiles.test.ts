@@ -213,8 +213,11 @@ test('quoted text survives the seams between the pieces of a long file', async (
 });
 
 describe('limits', () => {
-  test('more than 500,000 rows', async () => {
-    const csv = `sku\n${'x\n'.repeat(limits.importRows + 1)}`;
+  test.each([
+    ['more than 500,000 rows', 'x\n', limits.importRows + 1],
+    ['millions of empty lines', '\n', 3_000_000],
+  ])('%s', async (_, line, count) => {
+    const csv = `sku\n${line.repeat(count)}`;
     expect(await importFile(server, 'products', csv)).toMatchObject({
       status: 413,
       detail: expect.stringContaining('500,000 rows'),

@@ -127,6 +127,20 @@ describe('products', () => {
     expect(await categoryNames('eggs')).toEqual(['Eggs']);
   });
 
+  test('an import whose caller hangs up is not saved', async () => {
+    const rows = Array.from({ length: 20_000 }, (_, at) => `H-${at},H,eggs`);
+    const reply = await fetch(`${server.url}/imports/products/progress`, {
+      method: 'POST',
+      headers: { authorization: `Bearer ${server.backOfficeKey}` },
+      body: ['sku,name,line', ...rows].join('\n'),
+    });
+    const lines = reply.body!.pipeThrough(new TextDecoderStream());
+    for await (const text of lines) if (text.includes('saving')) break;
+    // Imports save one at a time, so this returns once the other has ended.
+    await load('products', 'sku,max_qty\n000417,50');
+    expect(await stored('products', 'H-0')).toEqual([]);
+  });
+
   test('a wrong check digit is kept and reported', async () => {
     const { warnings } = await load(
       'products',

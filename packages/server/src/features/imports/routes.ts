@@ -66,13 +66,15 @@ const importWithProgress = route(api.importTableWithProgress, {
   async handle({ params, query, upload, request, reply, ...services }) {
     const lines = new PassThrough();
     const send = (line: ImportLine) => lines.write(`${JSON.stringify(line)}\n`);
-    let sentAt = 0;
+    let sent = { step: '', at: 0 };
     void runImport(services, params.kind, upload.bytes, {
       dryRun: query.dryRun,
       progress(progress) {
         stopIfCallerLeft(reply);
-        if (performance.now() - sentAt < progressEveryMs) return;
-        sentAt = performance.now();
+        const at = performance.now();
+        if (progress.step === sent.step && at - sent.at < progressEveryMs)
+          return;
+        sent = { step: progress.step, at };
         send({ progress });
       },
     })

@@ -18,6 +18,14 @@ export interface Table {
 
 const batchRows = 1_000;
 
+/** Empty rows do not count towards the limit, but no spreadsheet has more rows than this. */
+const longestSheet = 2 ** 20;
+
+const tooManyRows = () =>
+  new FileTooLarge(
+    `At most ${formatCount(limits.importRows)} rows an import. Split the file`,
+  );
+
 const isFilled = ({ cells }: SheetRow) => cells.some(cell => cell.trim());
 
 /** A cell's text without what does not show: outer spaces, the kind of space, how accents are composed. */
@@ -47,6 +55,7 @@ async function sheetsOf(
 
 async function* filledRows(sheet: Sheet) {
   for await (const rows of sheet.rows()) {
+    if ((rows.at(-1)?.number ?? 0) > longestSheet) throw tooManyRows();
     yield rows.filter(isFilled);
     await otherRequests();
   }
@@ -71,11 +80,7 @@ async function* rowsBelow(header: SheetRow, sheet: Sheet) {
   for await (const rows of filledRows(sheet)) {
     for (const row of rows) {
       if (row.number <= header.number) continue;
-      if (++count > limits.importRows) {
-        throw new FileTooLarge(
-          `At most ${formatCount(limits.importRows)} rows an import. Split the file`,
-        );
-      }
+      if (++count > limits.importRows) throw tooManyRows();
       if (waiting.push(row) < batchRows) continue;
       yield waiting;
       waiting = [];
