@@ -211,6 +211,7 @@ CREATE TABLE "orders" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"number" text DEFAULT 'OR-' || nextval('order_numbers') NOT NULL,
 	"version" integer DEFAULT 1 NOT NULL,
+	"revision" uuid,
 	"channel" text NOT NULL,
 	"type" text GENERATED ALWAYS AS (case channel when 'van_sales' then 'van_sales' else 'dc' end) STORED NOT NULL,
 	"dc_line" text GENERATED ALWAYS AS (nullif(channel, 'van_sales')) STORED,

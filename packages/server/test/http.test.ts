@@ -99,6 +99,8 @@ describe('a write with an Idempotency-Key', () => {
       before.body.version,
     );
 
+    expect((await setPizza(3, 'again')).body.version).toBe(before.body.version);
+
     await server.sql('alter table order_lines drop constraint unlucky');
     expect(qtyOf(await setPizza(13, 'fails'))).toBe(13);
   });

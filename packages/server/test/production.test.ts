@@ -15,7 +15,7 @@ import {
   startPostgres,
 } from '../src/testing';
 import { createDeployment, setUpChain } from './deployed';
-import { pizza, refusalOf } from './ordering';
+import { editDraft, pizza, refusalOf, submit } from './ordering';
 
 const run = (name, ...args) => promisify(execFile)(postgresProgram(name), args);
 const renamePizza = (office, name) =>
@@ -77,6 +77,13 @@ describe.runIf(process.env.TEST_DATABASE_URL)('on PostgreSQL', () => {
       await Promise.all([first, second].map(guessAt));
     }
     expect((await guessAt(first)).status).toBe(429);
+  });
+
+  test('a process submits the lines that another wrote last, not those it remembers', async () => {
+    const [here, there] = [first, second].map(chain.buyerAt);
+    await editDraft(here, chain.changes);
+    const draft = await editDraft(there, [{ ...chain.changes[0], qty: 9 }]);
+    expect((await submit(here, draft)).lines).toMatchObject([{ qty: 9 }]);
   });
 
   /** Starts an edit that waits in its transaction until the blocker ends. */

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import {
   type api,
   type DraftEdit,
@@ -14,13 +16,8 @@ import type { Person } from '../../http/callers';
 import { Refusal } from '../../http/refusal';
 import { lookUpProducts } from '../catalogue/lookup';
 import { type Lateness, type Merge, mergeChanges } from './mergeChanges';
-import {
-  assemble,
-  detailOf,
-  headerColumns,
-  type OrderHeader,
-  storedLinesOf,
-} from './read';
+import { assemble, detailOf, headerColumns, type OrderHeader } from './read';
+import { rememberLines, takeLines } from './recentLines';
 
 /**
  * Locks the outlet's draft, starting one if there is none. Looking before
@@ -88,6 +85,9 @@ async function latenessOf(
   );
 }
 
+/** Ids, units and numbers need none of the quoting that the drivers spend time on. */
+const plainArray = (values: unknown[]) => `{${values.map(String).join()}}`;
+
 async function saveMerge(
   tx: Db,
   draft: OrderHeader,
@@ -101,11 +101,14 @@ async function saveMerge(
     totalPieces: totalPieces(lines),
     updatedAt: now.toISOString(),
   };
+  const revision = randomUUID();
+  rememberLines(draft.id, revision, lines);
   // Positions only have to rise, so each version of a draft has a range of its own.
   const firstPosition = draft.version * limits.linesPerDocument;
   await tx.send(
     `with header as (
-       update orders set version = $2, line_count = $3, total_pieces = $4, updated_at = $5 where id = $1
+       update orders set version = $2, line_count = $3, total_pieces = $4, updated_at = $5,
+         revision = $16 where id = $1
      ), removed as (
        delete from order_lines where $6::uuid[] <> '{}' and order_id = $1 and product_id = any($6)
      )
@@ -140,7 +143,8 @@ async function saveMerge(
         'piecesPerPack',
         'packsPerCarton',
         'alreadyIn',
-      ),
+      ).map(plainArray),
+      revision,
     ],
   );
   return saved;
@@ -155,7 +159,7 @@ export async function editDraft(
 ): Promise<ReplyOf<typeof api.editDraft>> {
   const draft = await openDraft(tx, author, channel, now);
   const [stored, late] = await Promise.all([
-    draft.lineCount > 0 ? storedLinesOf(tx, draft.id) : [],
+    takeLines(tx, draft),
     latenessOf(tx, draft, channel, edit),
   ]);
   const products = await lookUpProducts(

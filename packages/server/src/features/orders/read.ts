@@ -27,11 +27,12 @@ export const summaryColumns = `o.id, o.number, o.version, o.type, o.dc_line, o.s
   o.delivery_date, o.delivery_slot, o.cutoff_at, o.line_count, o.total_pieces,
   o.created_by, o.created_at, o.submitted_at, o.updated_at`;
 
-export const headerColumns = `${summaryColumns}, o.reviewed_version, ${catalogueStamp} as stamp,
+export const headerColumns = `${summaryColumns}, o.revision, o.reviewed_version, ${catalogueStamp} as stamp,
   case o.status when 'draft' then ${suppliesSql('o.location_id', 'o.channel')} end as supplies`;
 
 /** An order's own row, with what it takes to check a draft at the time of reading. */
 export type OrderHeader = OrderSummary & {
+  revision: string | null;
   reviewedVersion: number | null;
   stamp: string;
   supplies: Supply[] | null;
@@ -113,7 +114,7 @@ export function assemble(
   lines: StoredLine[],
   products: ReadonlyMap<string, ProductFacts>,
 ): Order {
-  const { reviewedVersion, stamp, supplies, ...summary } = header;
+  const { revision, reviewedVersion, stamp, supplies, ...summary } = header;
   const supply = draftSupplyOf(header);
   const takes = header.status === 'draft' ? linesTakenBy(header) : undefined;
   return {

@@ -10,9 +10,9 @@ import {
   draftSupplyOf,
   findOrder,
   type OrderHeader,
-  storedLinesOf,
   withLines,
 } from './read';
+import { takeLines } from './recentLines';
 
 const skusNamed = 5;
 
@@ -55,11 +55,7 @@ export async function submitOrder(
   reviewed: Submission,
   now: Date,
 ): Promise<Order> {
-  // Statements run in the order given, so the lines are read under the lock.
-  const [header, lines] = await Promise.all([
-    findOrder(tx, caller, id, { lock: true }),
-    storedLinesOf(tx, id),
-  ]);
+  const header = await findOrder(tx, caller, id, { lock: true });
   // A repeat is recognised first, so that it succeeds after the cut-off too.
   if (
     header.reviewedVersion === reviewed.version &&
@@ -71,7 +67,7 @@ export async function submitOrder(
     throw draftChanged(header);
   }
 
-  const draft = await withLines(tx, header, lines);
+  const draft = await withLines(tx, header, await takeLines(tx, header));
   const supply = draftSupplyOf(header);
   if (!supply) {
     throw new Refusal(

@@ -40,6 +40,8 @@ export const orders = pgTable(
     id: id(),
     number: documentNumber('OR', orderNumbers),
     version: integer().notNull().default(1),
+    /** Random, and new whenever the lines change. */
+    revision: uuid(),
     channel: text({ enum: orderChannels }).notNull(),
     type: text({ enum: orderTypes })
       .notNull()
