@@ -1,5 +1,5 @@
 import { AppState, Linking } from 'react-native';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { useKeepAwake } from 'expo-keep-awake';
 import { trigger } from 'react-native-haptic-feedback';
@@ -126,7 +126,7 @@ test('Android reads through the scanner package, with one list of formats for ea
   } = require('../../src/platform/camera/useCodeOutput.ts');
   const onFrame = jest.fn();
   const optionsFor = reads => {
-    useCodeOutput(reads, onFrame);
+    renderHook(() => useCodeOutput(reads, onFrame));
     return lastArgument(useBarcodeScannerOutput);
   };
   optionsFor('labels').onBarcodeScanned([{ rawValue: 'A' }, {}]);

@@ -122,8 +122,8 @@ export const receiving = {
   },
   line: {
     asExpected: '{{received, number}} of {{expected}}',
-    counted: 'Expected {{expected}} · received {{received, number}}',
-    ordered: '{{counts}} · ordered {{ordered}}',
+    counted: 'Expected {{expected}} · received\u00a0{{received, number}}',
+    ordered: '{{counts}} · ordered\u00a0{{ordered}}',
   },
   receipt: {
     title: 'Receipt',
@@ -140,6 +140,7 @@ export const receiving = {
     missingPallets: 'Missing pallets',
     faultless: 'Everything arrived as expected.',
     waiting: 'Saved on this phone. It is sent as soon as there is a signal.',
+    sending: 'Saved on this phone, and on its way to the server.',
     refused: 'This receipt was not accepted',
     kept: '{{reason}}\nYour counts stay on this phone until you delete them.',
   },

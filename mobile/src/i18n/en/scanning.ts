@@ -5,8 +5,8 @@ export const scanning = {
   submit: 'Enter',
   torchOn: 'Turn the torch on',
   torchOff: 'Turn the torch off',
-  denied: 'The camera is not allowed. Type the code instead.',
-  unavailable: 'No camera is available. Type the code instead.',
+  denied: 'The camera is not allowed',
+  unavailable: 'No camera is available',
   openSettings: 'Open Settings',
   tryCamera: 'Try the camera again',
   browserSettings: {

@@ -14,12 +14,15 @@ import {
   withUnit,
 } from '@outlet-link/domain';
 
-import { Cell, notify, Row, Stepper, Tabs, Text } from '@/components';
+import { Cell, Icon, notify, Row, Stepper, Tabs, Text } from '@/components';
+import { differencesOf, differenceText } from '@/data/receiptText';
+import { ProductPicture } from '@/features/lines';
 import { space } from '@/theme';
 
 interface Props {
   line: CountedLine;
   onChange(entry: LineEntry): void;
+  onClose(): void;
 }
 
 function Figures({ line }: Pick<Props, 'line'>) {
@@ -49,8 +52,28 @@ function Figures({ line }: Pick<Props, 'line'>) {
   );
 }
 
-/** Opens under its line. Each key press is reported, so nothing is left in a field at Confirm. */
-export function CountEditor({ line, onChange }: Props) {
+/** Says what is wrong in one line of text: chips would move the steppers under a finger. */
+function Heading({ line, onClose }: Pick<Props, 'line' | 'onClose'>) {
+  const { t } = useTranslation();
+  const differences = differencesOf(line).map(difference =>
+    differenceText(difference, t, line.entry.unit),
+  );
+  return (
+    <Row
+      strong
+      testID={`line-${line.sku}`}
+      leading={<ProductPicture productId={line.productId} />}
+      label={line.name}
+      detail={differences.join(' · ') || line.sku}
+      detailTone={differences.length > 0 ? 'warning' : 'muted'}
+      value={<Icon name="chevron-up" tone="muted" />}
+      onPress={onClose}
+    />
+  );
+}
+
+/** An opened line. Each key press is reported, so nothing is left in a field at Confirm. */
+export function CountEditor({ line, onChange, onClose }: Props) {
   const { t } = useTranslation();
   const { entry, fault } = line;
   const units = countingUnits(line);
@@ -69,6 +92,7 @@ export function CountEditor({ line, onChange }: Props) {
 
   return (
     <>
+      <Heading line={line} onClose={onClose} />
       <Cell style={styles.head}>
         <Figures line={line} />
         {units.length > 1 && (

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { isDifference, printedCode } from '@outlet-link/domain';
 
 import { Notice, Row, Section, StatusChip } from '@/components';
-import { useProfile, useTime } from '@/data/hooks';
+import { useOffline, useProfile, useTime } from '@/data/hooks';
 import type { ShownReceipt } from '@/data/receipts';
 import { refusalText } from '@/data/receiptText';
 import { useNavigation } from '@/routes';
@@ -12,11 +12,12 @@ import { documentEmblems } from '@/theme';
 function QueuedNotice({ problem }: NonNullable<ShownReceipt['queued']>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const offline = useOffline();
   if (!problem) {
     return (
       <Notice
         icon="cloud-upload-outline"
-        message={t('receiving.receipt.waiting')}
+        message={t(`receiving.receipt.${offline ? 'waiting' : 'sending'}`)}
       />
     );
   }

@@ -76,20 +76,12 @@ export function CheckLinesScreen({
     [lines, open, search, t],
   );
 
-  const toggle = useCallback(
-    (line: Counts) =>
-      setOpen(current =>
-        current?.productId === line.productId
-          ? undefined
-          : { productId: line.productId, differed: differs(line) },
-      ),
-    [],
-  );
+  const openLine = useCallback((line: Counts) => setOpen({ productId: line.productId, differed: differs(line) }), []);
 
   function reveal(line: CountedLine | undefined) {
     if (!line) return;
     setSearch(undefined);
-    setOpen({ productId: line.productId, differed: differs(line) });
+    openLine(line);
   }
 
   const scrollTo = useEffectEvent(({ productId }: OpenLine) => {
@@ -172,17 +164,7 @@ export function CheckLinesScreen({
       above={head}
       sections={sections}
       keyOf={line => line.productId}
-      renderItem={line => (
-        <>
-          <LineCounts line={line} onPress={toggle} />
-          {line.productId === open?.productId && (
-            <CountEditor
-              line={line}
-              onChange={entry => enter(line.productId, entry)}
-            />
-          )}
-        </>
-      )}
+      renderItem={line => line.productId === open?.productId ? <CountEditor line={line} onChange={entry => enter(line.productId, entry)} onClose={() => setOpen(undefined)} /> : <LineCounts line={line} onPress={openLine} />}
       empty={{
         icon: 'magnify',
         title: t('receiving.check.noMatches'),

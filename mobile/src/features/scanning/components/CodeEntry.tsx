@@ -63,7 +63,6 @@ export function CodeEntry({ scanner }: { scanner: Scanner }) {
   return (
     <View style={[styles.entry, { paddingHorizontal }]}>
       <Section>
-        {scanner.blocked && <CameraTrouble scanner={scanner} />}
         <View style={styles.line}>
           <View style={styles.field}>
             <TextField
@@ -91,6 +90,7 @@ export function CodeEntry({ scanner }: { scanner: Scanner }) {
             onPress={() => submit(typed)}
           />
         </View>
+        {scanner.blocked && <CameraTrouble scanner={scanner} />}
       </Section>
     </View>
   );
