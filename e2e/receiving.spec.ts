@@ -4,7 +4,13 @@ import { printedCode } from '@outlet-link/domain';
 
 import { readyOffline } from './support/browser';
 import { FakeCamera, printLabels } from './support/camera';
-import { onServer, palletsOf, planDelivery } from './support/deliveries';
+import {
+  onServer,
+  palletsOf,
+  planDelivery,
+  planLarge,
+} from './support/deliveries';
+import { addProducts, button } from './support/ordering';
 import {
   expect,
   expectAccessible,
@@ -24,8 +30,7 @@ test.use({
 });
 test.beforeEach(() => camera.lookAway());
 
-const tap = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).click();
+const tap = (page: Page, name: string | RegExp) => button(page, name).click();
 
 const see = (page: Page, text: string | RegExp) =>
   expect(shown(page, text).first()).toBeVisible();
@@ -214,13 +219,16 @@ for (const offline of [false, true]) {
   });
 }
 
-test('a faultless delivery of 14 pallets takes 14 scans and 3 taps, and the camera then stops', async ({
+test('a faultless delivery of 14 pallets and 300 lines takes 14 scans and 3 taps, and the camera then stops', async ({
   server,
   phoneOf,
 }) => {
-  const delivery = await planDelivery(server, buyer, {
-    pallets: palletsOf(14),
-  });
+  const delivery = await planLarge(
+    server,
+    buyer,
+    await addProducts(server, 300),
+    14,
+  );
   const labels = await printLabels(server, delivery);
   const page = await phoneOf(buyer, withCamera);
   await openReceiving(page);
@@ -240,6 +248,9 @@ test('a faultless delivery of 14 pallets takes 14 scans and 3 taps, and the came
     .evaluateHandle(video => video.srcObject);
   await tap(page, 'Check lines');
   await expect.poll(() => stream.evaluate(({ active }) => active)).toBe(false);
+  // Neither this list nor the one that it covers draws all its rows.
+  await see(page, '4 of 4 cartons');
+  expect(await page.getByText(/ \d+ g$/).count()).toBeLessThan(80);
   await tap(page, 'Confirm receipt');
 
   await see(page, 'Everything arrived as expected');

@@ -27,6 +27,26 @@ export async function planDelivery(
   });
 }
 
+/** 4 cartons of each product, spread over the pallets. */
+export async function planLarge(
+  server: TestServer,
+  email: string,
+  ids: string[],
+  palletCount: number,
+) {
+  const lines = ids.map(
+    productId => ({ productId, unit: 'carton', qty: 4 }) as const,
+  );
+  const order = await placeOrder(server.as(email), lines);
+  const pallets = Array.from({ length: palletCount }, (_, pallet) => ({
+    lines: lines.filter((_, at) => at % palletCount === pallet),
+  }));
+  // Overdue, so that it is listed in either session.
+  return server.backOffice.call(api.planDelivery, {
+    body: { orderId: order.id, date: '2020-01-01', pallets },
+  });
+}
+
 /** The delivery as the server has it, with its receipt if there is one. */
 export async function onServer(server: TestServer, { id }: Delivery) {
   const delivery = await server.backOffice.call(api.delivery, {

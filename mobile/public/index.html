@@ -29,6 +29,11 @@
       #root > div {
         overflow: clip !important;
       }
+      /* A covered screen keeps its layout: a list whose rows measure 0 would draw all of them. */
+      #root [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       /* Cards clip their rows, so the focus ring is drawn inside. */
       :focus-visible {
         outline-offset: -2px;

@@ -24,7 +24,11 @@ export async function decode(
   reads: CodeKind,
 ): Promise<string[]> {
   const { worker, broken } = startDecoder();
-  const picture = await createImageBitmap(video);
+  // A VideoFrame is handed over without a copy, but Firefox on Android has none.
+  const picture =
+    'VideoFrame' in globalThis
+      ? new VideoFrame(video)
+      : await createImageBitmap(video);
   const { port1, port2 } = new MessageChannel();
   const reply = new Promise<DecodeReply>(resolve => {
     port1.onmessage = ({ data }: MessageEvent<DecodeReply>) => resolve(data);

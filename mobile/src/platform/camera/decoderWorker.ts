@@ -7,7 +7,7 @@ import {
 import type { CodeKind } from './camera.types';
 
 export interface DecodeRequest {
-  picture: ImageBitmap;
+  picture: VideoFrame | ImageBitmap;
   reads: CodeKind;
 }
 

@@ -76,7 +76,11 @@ export function CheckLinesScreen({
     [lines, open, search, t],
   );
 
-  const openLine = useCallback((line: Counts) => setOpen({ productId: line.productId, differed: differs(line) }), []);
+  const openLine = useCallback(
+    (line: Counts) =>
+      setOpen({ productId: line.productId, differed: differs(line) }),
+    [],
+  );
 
   function reveal(line: CountedLine | undefined) {
     if (!line) return;
@@ -164,7 +168,17 @@ export function CheckLinesScreen({
       above={head}
       sections={sections}
       keyOf={line => line.productId}
-      renderItem={line => line.productId === open?.productId ? <CountEditor line={line} onChange={entry => enter(line.productId, entry)} onClose={() => setOpen(undefined)} /> : <LineCounts line={line} onPress={openLine} />}
+      renderItem={line =>
+        line.productId === open?.productId ? (
+          <CountEditor
+            line={line}
+            onChange={entry => enter(line.productId, entry)}
+            onClose={() => setOpen(undefined)}
+          />
+        ) : (
+          <LineCounts line={line} onPress={openLine} />
+        )
+      }
       empty={{
         icon: 'magnify',
         title: t('receiving.check.noMatches'),
