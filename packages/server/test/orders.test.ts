@@ -104,6 +104,18 @@ describe('submit', () => {
     },
   );
 
+  test('a replayed submit gives its first reply, and leaves a later cancel alone', async () => {
+    inBerlin('10:00:00');
+    const draft = await editDraft(buyer, [await line(pizza, 5)]);
+    const request = { ...(await submissionOf(buyer, draft)), key: 'replayed' };
+    const first = await buyer.call(api.submitOrder, request);
+    const params = { id: first.id };
+    const cancelled = await buyer.call(api.cancelOrder, { params });
+
+    expect(await buyer.call(api.submitOrder, request)).toEqual(first);
+    expect(await buyer.call(api.order, { params })).toEqual(cancelled);
+  });
+
   test('refuses a draft that changed since its review, and an empty one', async () => {
     const reviewed = await editDraft(buyer, [await line(pizza, 5)]);
     const emptied = await editDraft(buyer, [

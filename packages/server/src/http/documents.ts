@@ -44,14 +44,6 @@ export async function listDocuments<
   return paging.pageOf(rows, row => row.createdAt);
 }
 
-/** Keeps only a document's id for replays, which then read it again. */
-export const replayById = <Document extends { id: string }>(
-  read: (db: Db, id: string) => Promise<Document>,
-) => ({
-  keep: (document: Document): string => document.id,
-  restore: (id: string, { db }: { db: Db }): Promise<Document> => read(db, id),
-});
-
 /**
  * Takes the id that a client chose for a new document. The same request sent
  * again is recognised, with or without an Idempotency-Key and even while the

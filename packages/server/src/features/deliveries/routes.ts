@@ -1,6 +1,5 @@
 import { api, roles } from '@outlet-link/domain';
 
-import { replayById } from '../../http/documents';
 import { type Feature, route } from '../../http/route';
 import { findDelivery } from './access';
 import { lookUpCode } from './codes';
@@ -11,19 +10,16 @@ import { readDelivery } from './read';
 
 const planners = ['dc_manager', 'back_office', 'warehouse'] as const;
 const everyone = [...roles, 'back_office', 'warehouse'] as const;
-const replay = replayById(readDelivery);
 
 export const deliveries: Feature = {
   routes: [
     route(api.planDelivery, {
       access: planners,
-      replay,
       handle: async ({ db, caller, body, now }) =>
         readDelivery(db, await planDelivery(db, caller, body, now)),
     }),
     route(api.withdrawDelivery, {
       access: planners,
-      replay,
       async handle({ db, caller, params, now }) {
         await withdrawDelivery(db, caller, params.id, now);
         return readDelivery(db, params.id);
@@ -31,7 +27,6 @@ export const deliveries: Feature = {
     }),
     route(api.moveDelivery, {
       access: ['driver', ...planners],
-      replay,
       async handle({ db, caller, params, body, now }) {
         await moveDelivery(db, caller, params.id, body, now);
         return readDelivery(db, params.id);

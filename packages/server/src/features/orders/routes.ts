@@ -1,6 +1,6 @@
-import { api } from '@outlet-link/domain';
+import { api, type Order } from '@outlet-link/domain';
 
-import { replayById } from '../../http/documents';
+import type { Db } from '../../db/database';
 import { type Feature, route } from '../../http/route';
 import { acceptDueOrders, changeStatus, discardDraft } from './decisions';
 import { draftsOf, editDraft } from './drafts';
@@ -13,8 +13,14 @@ const outlet = ['outlet'] as const;
 const supplySide = ['dc_manager', 'back_office', 'warehouse'] as const;
 const bothSides = [...outlet, ...supplySide] as const;
 
-/** Orders are large and edited often, so a replay reads the order again, as it now stands. */
-const byRereading = replayById(rereadOrder);
+/** Past its draft, an order's lines never change, so a replay need not have kept them. */
+const withoutLines = {
+  keep: ({ lines, ...rest }: Order) => rest,
+  restore: async (kept: Omit<Order, 'lines'>, { db }: { db: Db }) => ({
+    ...kept,
+    lines: (await rereadOrder(db, kept.id)).lines,
+  }),
+};
 
 export const orders: Feature = {
   routes: [
@@ -29,10 +35,12 @@ export const orders: Feature = {
       access: outlet,
       handle: ({ db, caller, params, body, now }) =>
         editDraft(db, caller, params.channel, body, now),
+      // Keeping the whole draft for each line keyed would grow with the square
+      // of its length, so a replay gives the draft as it now stands.
       replay: {
         keep: ({ id, notices }) => ({ id, notices }),
-        restore: async ({ id, notices }, context) => ({
-          ...(await byRereading.restore(id, context)),
+        restore: async ({ id, notices }, { db }) => ({
+          ...(await rereadOrder(db, id)),
           notices,
         }),
       },
@@ -41,7 +49,7 @@ export const orders: Feature = {
       access: outlet,
       handle: ({ db, caller, params, body, now }) =>
         submitOrder(db, caller, params.id, body, now),
-      replay: byRereading,
+      replay: withoutLines,
     }),
     route(api.discardDraft, {
       access: outlet,
@@ -49,7 +57,7 @@ export const orders: Feature = {
         await discardDraft(db, caller, { ...params, ...body }, now);
         return readOrder(db, caller, params.id);
       },
-      replay: byRereading,
+      replay: withoutLines,
     }),
     route(api.cancelOrder, {
       access: outlet,
@@ -57,7 +65,7 @@ export const orders: Feature = {
         await changeStatus(db, caller, params.id, 'cancelled', now);
         return readOrder(db, caller, params.id);
       },
-      replay: byRereading,
+      replay: withoutLines,
     }),
     route(api.moveOrder, {
       access: supplySide,
@@ -65,7 +73,7 @@ export const orders: Feature = {
         await changeStatus(db, caller, params.id, body.status, now);
         return readOrder(db, caller, params.id);
       },
-      replay: byRereading,
+      replay: withoutLines,
     }),
     route(api.acceptDueOrders, {
       access: supplySide,

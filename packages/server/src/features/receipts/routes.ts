@@ -1,11 +1,6 @@
 import { api, type ReceiptSummary } from '@outlet-link/domain';
 
-import {
-  listDocuments,
-  placesOf,
-  replayById,
-  scopeFilters,
-} from '../../http/documents';
+import { listDocuments, placesOf, scopeFilters } from '../../http/documents';
 import { notFound } from '../../http/refusal';
 import { type Feature, route } from '../../http/route';
 import { isSentFromOrTo } from '../deliveries/access';
@@ -19,7 +14,6 @@ export const receipts: Feature = {
     route(api.createReceipt, {
       // A manager receives only the transfers that are sent to their DC.
       access: ['outlet', 'dc_manager'],
-      replay: replayById(readReceipt),
       async handle({ db, caller, body, now }) {
         await receiveDelivery(db, caller, body, now);
         return readReceipt(db, body.id);

@@ -1,7 +1,6 @@
 import { api, type Return, roles } from '@outlet-link/domain';
 
 import type { Db } from '../../db/database';
-import { replayById } from '../../http/documents';
 import { type Feature, route } from '../../http/route';
 import { findReturn, listReturns, readReturn } from './read';
 import { createReturns, moveReturn } from './write';
@@ -18,16 +17,11 @@ export const returns: Feature = {
   routes: [
     route(api.createReturn, {
       access: ['outlet'],
-      replay: {
-        keep: ({ items }) => items.map(item => item.id),
-        restore: (ids, { db }) => pageOfReturns(db, ids),
-      },
       handle: async ({ db, caller, body, now }) =>
         pageOfReturns(db, await createReturns(db, caller, body, now)),
     }),
     route(api.moveReturn, {
       access: ['dc_manager', 'driver'],
-      replay: replayById(readReturn),
       async handle({ db, caller, params, body, now }) {
         await moveReturn(db, caller, params.id, body, now);
         return readReturn(db, params.id);

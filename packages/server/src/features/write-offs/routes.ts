@@ -1,12 +1,7 @@
 import { api, type WriteOffSummary } from '@outlet-link/domain';
 
 import { isInScope } from '../../http/callers';
-import {
-  listDocuments,
-  placesOf,
-  replayById,
-  scopeFilters,
-} from '../../http/documents';
+import { listDocuments, placesOf, scopeFilters } from '../../http/documents';
 import { notFound } from '../../http/refusal';
 import { type Feature, route } from '../../http/route';
 import { createWriteOff, readWriteOff, writeOffSummaries } from './writeOffs';
@@ -17,7 +12,6 @@ export const writeOffs: Feature = {
   routes: [
     route(api.createWriteOff, {
       access: ['outlet'],
-      replay: replayById(readWriteOff),
       async handle({ db, caller, body, now }) {
         await createWriteOff(db, caller, body, now);
         return readWriteOff(db, body.id);
