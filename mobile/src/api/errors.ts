@@ -23,7 +23,7 @@ export function isRefusal(
 
 /**
  * - `unreachable`: no reply, or one that is not ours, such as a Wi-Fi login page.
- * - `server_error`: a 5xx, from our server or a proxy before it.
+ * - `server_error`: a 5xx from our server or a proxy before it, or that proxy's 413.
  * - `busy`: a 408 or 429.
  */
 export type Silence = 'unreachable' | 'server_error' | 'busy';

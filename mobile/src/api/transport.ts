@@ -64,9 +64,10 @@ function failureOf(response: Response, text: string): Refusal | NoAnswer {
     return new NoAnswer('busy', label, retryAfterMs(response));
   }
   const refusal = problem.safeParse(jsonIn(text));
-  return status >= 400 && refusal.success
-    ? new Refusal(refusal.data)
-    : new NoAnswer('unreachable', `${label}, not from our server`);
+  if (status >= 400 && refusal.success) return new Refusal(refusal.data);
+  // A proxy's size limit will stop this request every time, but not the others.
+  const silence = status === 413 ? 'server_error' : 'unreachable';
+  return new NoAnswer(silence, `${label}, not from our server`);
 }
 
 /** One request and its checked reply. It knows nothing of sign-ins and never retries. */

@@ -57,7 +57,7 @@ export function step<Payload, E extends Endpoint>(
 export interface Description {
   title: string;
   contents: { label: string; value: string }[];
-  emblem?: keyof typeof documentEmblems;
+  emblem: keyof typeof documentEmblems;
   /** Says why it failed better than the server's own sentence does. */
   reason?: string;
   /** Offered beside Retry and Delete: a screen that shows one document. */

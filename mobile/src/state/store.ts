@@ -1,4 +1,4 @@
-import { configureStore, type Store } from '@reduxjs/toolkit';
+import { configureStore, type Store, Tuple } from '@reduxjs/toolkit';
 import { useSelector } from 'react-redux';
 
 import { session, type SessionState } from './session';
@@ -15,6 +15,7 @@ export type AppStore = Store<AppState>;
 export function createStore(lastContactAt: number | null): AppStore {
   return configureStore({
     reducer: { session: session.reducer, sync: sync.reducer },
+    middleware: () => new Tuple(),
     preloadedState: {
       session: session.getInitialState(),
       sync: { ...sync.getInitialState(), lastContactAt },

@@ -272,6 +272,19 @@ test('other documents pass an item after its fifth 5xx, and it is never dropped'
   expect(await outlet.notes()).toEqual(['behind', 'poison']);
 });
 
+test('a photo that a proxy turns away stays queued, and comes to let other documents pass', async () => {
+  const { outlet, phone } = await atOutlet();
+  phone.network = async (url, init) =>
+    url.includes('/media')
+      ? new Response('<h1>Request Entity Too Large</h1>', { status: 413 })
+      : fetch(url, init);
+  await writeOff(phone, 'with photo', await photoOf('red'));
+  await writeOff(phone, 'behind');
+  for (let pass = 0; pass < 5; pass++) await phone.send();
+  expect(await outlet.notes()).toEqual(['behind']);
+  expect(await phone.outbox()).toMatchObject([{ problem: null }]);
+});
+
 test('nothing is sent while a Retry-After runs', async () => {
   const { outlet, phone } = await atOutlet();
   server.faults.inject({ status: 429, retryAfterSeconds: 600 });

@@ -28,9 +28,10 @@ export async function openOutlet(server) {
   const emails = ['ana', 'ben'].map(name => `${name}.${opened}@example.com`);
   // A hash names its own cost, so this one makes signing in quick.
   const hash = hashSync(server.password, { memoryCost: 8, timeCost: 1 });
-  await server.sql(
+  const buyers = await server.sql(
     `insert into profiles (email, name, role, location_id, password_hash)
-     select email, initcap(left(email, 3)), 'outlet', $2, $3 from unnest($1::text[]) email`,
+     select email, initcap(left(email, 3)), 'outlet', $2, $3 from unnest($1::text[]) email
+     returning id, email`,
     [emails, id, hash],
   );
   const [ana, ben] = emails;
@@ -38,6 +39,7 @@ export async function openOutlet(server) {
     id,
     ana,
     ben,
+    emailOf: profileId => buyers.find(buyer => buyer.id === profileId).email,
     /** On the server, in order of arrival. */
     writeOffs: () =>
       server.sql(

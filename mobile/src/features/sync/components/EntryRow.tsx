@@ -15,7 +15,7 @@ interface Props {
 export function EntryRow({ entry, time, onPress }: Props) {
   const { t } = useTranslation();
   const { kind, whole, heldBack } = entry;
-  const { title, emblem = 'draft', reason } = kind.describe(whole, t);
+  const { title, emblem, reason } = kind.describe(whole, t);
   const look = whole.problem
     ? ({
         icon: 'alert-circle',

@@ -24,9 +24,9 @@ export async function receiveFile(request: FastifyRequest): Promise<Buffer> {
       'Send the photo as multipart/form-data.',
     );
   }
-  const bytes = await request
+  const part = await request
     .file({ limits: { fields: 10, fieldSize: 1024 } })
-    .then(file => file?.toBuffer())
+    .then(async found => found && { ...found, bytes: await found.toBuffer() })
     .catch((error: { code?: string }) => {
       throw error.code === 'FST_REQ_FILE_TOO_LARGE'
         ? photoTooLarge()
@@ -35,8 +35,10 @@ export async function receiveFile(request: FastifyRequest): Promise<Buffer> {
             'The upload is cut short or is not a valid form.',
           );
     });
-  if (!bytes) throw new Refusal('invalid_request', 'The form holds no file.');
-  return bytes;
+  if (!part) throw new Refusal('invalid_request', 'The form holds no file.');
+  // `toBuffer` overlooks a cut that falls between two chunks.
+  if (part.file.truncated) throw photoTooLarge();
+  return part.bytes;
 }
 
 /** Lets the location's write-offs name a photo that `savePhoto` has stored for it. */
