@@ -182,7 +182,7 @@ test.describe('with weeks of history', () => {
       'Van Sales': /OR-\d+/,
     },
     'manager@example.com': {
-      Orders: /OR-\d+/,
+      'Incoming orders': /OR-\d+/,
       Deliveries: /DL-\d+/,
       Receipts: /RC-\d+/,
       Transfers: /TO-\d+/,

@@ -16,15 +16,20 @@ import {
   type ReceiptSummary,
 } from '@outlet-link/domain';
 
+import type { Reader } from '@/db/database';
+import { i18n } from '@/i18n';
+
 import type { Account } from './core/account';
 import { command } from './core/documents';
-import { listSource } from './core/lists';
+import { isRecent, listSource } from './core/lists';
 import { replySource } from './core/replies';
 import type { Source } from './core/source';
 import { deliveries } from './deliveries';
 import { orders } from './orders';
 import { receipts } from './receipts';
 import { returns } from './returns';
+import { schedule } from './schedule';
+import { TimeText } from './timeText';
 
 const figures = replySource(api.dashboard, {});
 
@@ -43,6 +48,7 @@ export function incomingOrders(
       openOrderStatuses.includes(order.status) &&
       (order.status === 'submitted') === (query.stage === 'to_accept') &&
       (!query.channel || channelOf(order) === query.channel),
+    prefetch: isRecent,
   });
 }
 
@@ -81,11 +87,32 @@ export function dcDeliveries(
       !voided &&
       date === (query.date ?? date) &&
       status === (query.status ?? status),
+    prefetch: isRecent,
   });
 }
 
+async function ofToday(sql: Reader, account: Account) {
+  const { data } = await schedule.read(sql, account);
+  const date = data && new TimeText(data.offsets, account.now(), i18n.t).date();
+  return date ? dcDeliveries({ date }) : undefined;
+}
+
+/** For the poll, which outlives a day. It needs the schedule to know the DC's date. */
+export const todaysDeliveries: Source<DeliverySummary[]> = {
+  key: 'deliveries today',
+  origin: 'deliveries today',
+  topics: [deliveries.name],
+  read: async (sql, account) =>
+    (await ofToday(sql, account))?.read(sql, account) ?? { data: undefined },
+  async refresh(account) {
+    const today = () => account.db.read(sql => ofToday(sql, account));
+    if (!(await today())) await schedule.refresh?.(account);
+    await (await today())?.refresh?.(account);
+  },
+};
+
 export function dcReceipts(only?: 'differences'): Source<ReceiptSummary[]> {
-  return listSource(receipts, api.receipts, { query: { only } });
+  return listSource(receipts, api.receipts, { query: { only }, prefetch: isRecent });
 }
 
 export function fetchLabels(

@@ -2,11 +2,12 @@ import type { Profile, Role } from '@outlet-link/domain';
 
 import { categories } from './catalogue';
 import type { Source } from './core/source';
-import { dashboard } from './dc';
+import { dashboard, dcReceipts, incomingOrders, todaysDeliveries } from './dc';
 import { currentDeliveries } from './deliveries';
 import { drafts } from './drafts';
 import { openOrders, orderList, vanSalesOrders } from './orders';
 import { recentReceipts } from './receipts';
+import { returnList } from './returns';
 import { outletReturns } from './returnWrites';
 import { keptScans } from './scans';
 import { schedule } from './schedule';
@@ -32,7 +33,7 @@ const byRole: Record<Role, readonly Source<unknown>[]> = {
     writeOffList,
   ],
   driver: [stops],
-  dc_manager: [dashboard, writeOffList],
+  dc_manager: [dashboard, incomingOrders({ stage: 'to_accept' }), todaysDeliveries, dcReceipts('differences'), transferViews.open, returnList({ status: 'requested' }), writeOffList],
 };
 
 /** What each poll keeps fresh whatever is on screen, so that it can be read offline. */

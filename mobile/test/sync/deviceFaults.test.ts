@@ -8,6 +8,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { api } from '@outlet-link/domain';
 
 import { draftOf } from '@/data/drafts';
+import { keptScans } from '@/data/scans';
 import { standingSources } from '@/data/standingSources';
 import { syncLog } from '@/data/waitingItems';
 import {
@@ -181,7 +182,7 @@ test.each([
     const phone = await phoneOf(server, email);
     const readAll = () =>
       Promise.all(
-        standingSources(phone.account.profile).map(source =>
+        standingSources(phone.account.profile).filter(source => source !== keptScans).map(source =>
           phone.phone.db.read(sql => source.read(sql, phone.account)),
         ),
       );

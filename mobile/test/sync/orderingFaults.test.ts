@@ -198,6 +198,22 @@ test('a refused edit holds back later edits of its draft, and no other document'
   expect(cartons(await refreshed(phone, frozen))).toEqual({ [pizza]: 5 });
 });
 
+test('after the server is restored from a backup, its older draft replaces the phone’s', async () => {
+  const { outlet, phone } = await atOutlet();
+  for (const qty of [1, 2, 3]) {
+    await set(phone, pizza, qty);
+    await phone.send();
+  }
+  await server.sql(
+    `with rewound as (update orders set version = 1 where location_id = $1 returning id)
+     update order_lines set qty = 1, pieces = 12 where order_id in (select id from rewound)`,
+    [outlet.id],
+  );
+  await server.sql('update catalogue_versions set id = gen_random_uuid()');
+  await phone.sync();
+  expect(cartons(await refreshed(phone, frozen))).toEqual({ [pizza]: 1 });
+});
+
 test('fault 17: when a carton doubles and a product is delisted meanwhile, submit names the lines and a write-off keeps its pieces', async () => {
   const { outlet, phone } = await atOutlet();
   phone.goOffline();

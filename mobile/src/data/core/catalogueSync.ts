@@ -9,6 +9,7 @@ import type { Transaction } from '@/db/database';
 import { setting } from '@/db/setting';
 
 import type { Account } from './account';
+import { distrustStoredVersions } from './documents';
 
 export const productsTopic = 'products';
 export const catalogueProgressTopic = 'catalogue progress';
@@ -95,6 +96,7 @@ async function keepPage(
     done: (starts ? 0 : before.done) + page.items.length,
     total: page.total ?? before.total,
   };
+  if (page.reset && before.version) await distrustStoredVersions(tx);
   await keepProducts(tx, page.items, load);
   if (after.loadedWhole && !wasWhole) {
     await tx.run('DELETE FROM products WHERE load < ?', load);

@@ -99,6 +99,17 @@ export async function keepWritten<
   );
 }
 
+/**
+ * A server restored from a backup has lower versions than the phone has seen.
+ * What is stored stays readable, and gives way to whatever is fetched next.
+ */
+export function distrustStoredVersions(tx: Transaction): Promise<void> {
+  return tx.script(`
+    UPDATE documents SET version = -1, detail_version = NULL, detail_etag = NULL;
+    UPDATE replies SET etag = NULL;
+  `);
+}
+
 interface DetailRow {
   detail: string;
   summary: string;
