@@ -112,7 +112,10 @@ export const todaysDeliveries: Source<DeliverySummary[]> = {
 };
 
 export function dcReceipts(only?: 'differences'): Source<ReceiptSummary[]> {
-  return listSource(receipts, api.receipts, { query: { only }, prefetch: isRecent });
+  return listSource(receipts, api.receipts, {
+    query: { only },
+    prefetch: isRecent,
+  });
 }
 
 export function fetchLabels(

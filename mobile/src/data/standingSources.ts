@@ -33,7 +33,15 @@ const byRole: Record<Role, readonly Source<unknown>[]> = {
     writeOffList,
   ],
   driver: [stops],
-  dc_manager: [dashboard, incomingOrders({ stage: 'to_accept' }), todaysDeliveries, dcReceipts('differences'), transferViews.open, returnList({ status: 'requested' }), writeOffList],
+  dc_manager: [
+    dashboard,
+    incomingOrders({ stage: 'to_accept' }),
+    todaysDeliveries,
+    dcReceipts('differences'),
+    transferViews.open,
+    returnList({ status: 'requested' }),
+    writeOffList,
+  ],
 };
 
 /** What each poll keeps fresh whatever is on screen, so that it can be read offline. */

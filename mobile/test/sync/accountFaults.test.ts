@@ -10,9 +10,9 @@ import {
 } from '@/data/writeOffs';
 
 import { openOutlet, photoOf, writeOff } from './support/outlet';
-import { atOutlet, bannerOn, server, useServer } from './support/suite';
+import { atOutlet, bannerOn, server, withServer } from './support/suite';
 
-useServer();
+withServer();
 
 test.each([
   ['request', api.createWriteOff],

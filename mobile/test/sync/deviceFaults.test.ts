@@ -29,10 +29,10 @@ import {
   writeOffOf,
 } from './support/outlet';
 import { openSqlite } from './support/sqlite';
-import { atOutlet, bannerOn, server, useServer } from './support/suite';
+import { atOutlet, bannerOn, server, withServer } from './support/suite';
 import { phoneOf, TestPhone } from './support/testPhone';
 
-useServer();
+withServer();
 
 const hour = 3_600_000;
 const day = 24 * hour;
@@ -182,9 +182,11 @@ test.each([
     const phone = await phoneOf(server, email);
     const readAll = () =>
       Promise.all(
-        standingSources(phone.account.profile).filter(source => source !== keptScans).map(source =>
-          phone.phone.db.read(sql => source.read(sql, phone.account)),
-        ),
+        standingSources(phone.account.profile)
+          .filter(source => source !== keptScans)
+          .map(source =>
+            phone.phone.db.read(sql => source.read(sql, phone.account)),
+          ),
       );
     phone.goOffline();
     await phone.sync();

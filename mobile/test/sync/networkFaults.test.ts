@@ -20,10 +20,10 @@ import {
   eventually,
   refreshed,
   server,
-  useServer,
+  withServer,
 } from './support/suite';
 
-useServer();
+withServer();
 
 const day = 24 * 3_600_000;
 const noted = note => request => request.body?.note === note;
@@ -58,7 +58,9 @@ test('fault 1: a write whose reply is lost, resent twice at once and 30 days lat
   await phone.send();
   expect(await phone.outbox()).toMatchObject([{ mayHaveArrived: true }]);
 
-  const twins = await Promise.all([1, 2].map(() => fetch(first.url, first.init)));
+  const twins = await Promise.all(
+    [1, 2].map(() => fetch(first.url, first.init)),
+  );
   expect(twins.map(({ status }) => status)).toEqual([200, 200]);
 
   server.clock.advance(30 * day + 60_000);

@@ -22,10 +22,10 @@ import {
   quietPhone,
   refreshed,
   server,
-  useServer,
+  withServer,
 } from './support/suite';
 
-useServer();
+withServer();
 
 const day = 24 * 3_600_000;
 const frozen = draftOf('frozen');
@@ -209,7 +209,7 @@ test('after the server is restored from a backup, its older draft replaces the p
      update order_lines set qty = 1, pieces = 12 where order_id in (select id from rewound)`,
     [outlet.id],
   );
-  await server.sql('update catalogue_versions set id = gen_random_uuid()');
+  await server.sql('update catalogue_versions set stamp = gen_random_uuid()');
   await phone.sync();
   expect(cartons(await refreshed(phone, frozen))).toEqual({ [pizza]: 1 });
 });

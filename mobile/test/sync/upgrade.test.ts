@@ -11,7 +11,7 @@ import { openDatabase } from '@/db/open';
 
 import { openOutlet, pizza } from './support/outlet';
 import { openSqlite } from './support/sqlite';
-import { server, useServer } from './support/suite';
+import { server, withServer } from './support/suite';
 import { TestPhone } from './support/testPhone';
 
 // A later release, in which a write-off's `note` has become a list of `remarks`.
@@ -26,7 +26,10 @@ vi.mock('@/data/writeKinds', async today => {
     steps: kind.steps.map(step => ({
       ...step,
       request: ({ payload: { remarks, ...rest }, ...item }) =>
-        step.request({ ...item, payload: { ...rest, note: remarks.join('+') } }),
+        step.request({
+          ...item,
+          payload: { ...rest, note: remarks.join('+') },
+        }),
     })),
   });
   return {
@@ -36,7 +39,7 @@ vi.mock('@/data/writeKinds', async today => {
   };
 });
 
-useServer();
+withServer();
 
 const released = migrations.length;
 afterEach(() => migrations.splice(released));
@@ -115,7 +118,9 @@ test('a migration that fails changes nothing', async () => {
   const sqlite = await databaseFrom(format1);
   migrations.push('DELETE FROM outbox; SELECT * FROM nowhere;');
   await expect(openDatabase(sqlite)).rejects.toThrow();
-  expect(await sqlite.getAllAsync('SELECT seq FROM outbox', [])).toHaveLength(4);
+  expect(await sqlite.getAllAsync('SELECT seq FROM outbox', [])).toHaveLength(
+    4,
+  );
   expect(await sqlite.getAllAsync('PRAGMA user_version', [])).toEqual([
     { user_version: 1 },
   ]);

@@ -48,7 +48,10 @@ export class Ledger {
     }
     // A later edit could cover up one that took effect twice.
     if (!isDeepStrictEqual(quantities(reply), this.draft)) {
-      this.wrongReplies.push({ is: quantities(reply), should: { ...this.draft } });
+      this.wrongReplies.push({
+        is: quantities(reply),
+        should: { ...this.draft },
+      });
     }
   }
 

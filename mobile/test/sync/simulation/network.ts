@@ -99,7 +99,12 @@ export class LossyNetwork {
       const headers = { ...init.headers, 'test-fault': fault };
       const response = await fetch(url, { ...init, headers });
       const key = headers[headerNames.idempotencyKey];
-      if (key && response.ok && fault === 'none' && typeof init.body === 'string') {
+      if (
+        key &&
+        response.ok &&
+        fault === 'none' &&
+        typeof init.body === 'string'
+      ) {
         const reply = await response.clone().json();
         this.onAccepted({ phone, key, body: JSON.parse(init.body), reply });
       }

@@ -7,12 +7,7 @@ import { draftOf } from '@/data/drafts';
 import { requestReturn } from '@/data/returnWrites';
 import { saveWriteOff } from '@/data/writeOffs';
 
-import {
-  openOutlet,
-  photoOf,
-  setCartons,
-  writeOffOf,
-} from '../support/outlet';
+import { openOutlet, photoOf, setCartons, writeOffOf } from '../support/outlet';
 import { TestPhone } from '../support/phone';
 import { Chance } from './chance';
 import { Ledger, quantities } from './ledger';
@@ -219,9 +214,7 @@ class Shift {
 export async function simulate(server, seeds: Iterable<number>) {
   armServer(server);
   const injected: Record<string, number> = {};
-  const { items } = await server
-    .as('riverside@example.com')
-    .call(api.products);
+  const { items } = await server.as('riverside@example.com').call(api.products);
   const world = {
     server,
     products: items.filter(({ dcLine }) => dcLine === 'frozen'),

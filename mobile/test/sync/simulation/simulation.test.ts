@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
 
-import { server, useServer } from '../support/suite';
+import { server, withServer } from '../support/suite';
 import { simulate } from './simulate';
 
-useServer();
+withServer();
 
 test('three phones on a bad network lose nothing and send nothing twice', async () => {
   const injected = await simulate(server, Array(30).keys());

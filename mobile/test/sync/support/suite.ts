@@ -9,10 +9,10 @@ import { syncStatus } from '@/features/sync/syncStatus';
 import { openOutlet } from './outlet';
 import { phoneOf } from './testPhone';
 
-/** The server of the test file that has called `useServer`. */
+/** The server of the test file that has called `withServer`. */
 export let server;
 
-export function useServer() {
+export function withServer() {
   beforeAll(async () => {
     server = await startTestServer();
   });
