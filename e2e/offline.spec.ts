@@ -255,11 +255,12 @@ withOwnBuild(
       { on: api.createWriteOff, times: Infinity },
     );
     await page.context().setOffline(false);
+    await button(page, 'Back').click();
     await expect(shown(page, /A new version/)).toBeVisible();
     await expect(next).toHaveCount(0);
 
     await page.context().setOffline(true);
-    await button(page, 'Reload').click();
+    await button(page, /A new version/).click();
     await expect(next).toHaveCount(1);
     await expect(shown(page, oneWaiting)).toBeVisible();
     server.faults.clear();

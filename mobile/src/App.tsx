@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, KitProvider, Loading, Page } from '@/components';
 import { PhoneProvider } from '@/data/hooks';
 import type { Phone } from '@/data/phone';
-import { useNewReleaseNotice } from '@/features/sync/hooks/useNewReleaseNotice';
 import { Root } from '@/navigation/Root';
 import { StorageUnavailable } from '@/platform/sqlite';
 
@@ -27,8 +26,6 @@ function Started() {
       setError(cause);
     });
   }, [error]);
-
-  useNewReleaseNotice();
 
   if (phone) {
     return (

@@ -3,10 +3,12 @@ import { loadDecoder } from '@/platform/camera/CodeCamera';
 import { onConnectionChange } from '@/platform/connection';
 import { onForegroundChange } from '@/platform/foreground';
 import { newId } from '@/platform/ids';
+import { watchReleases } from '@/platform/releases';
 import { secureStore } from '@/platform/secureStore';
 import { serverUrl } from '@/platform/serverUrl';
 import { openSqlite } from '@/platform/sqlite';
 import { photoForm } from '@/platform/upload';
+import { sync } from '@/state/sync';
 
 /** Opens the data layer on this device's hardware, for as long as the app runs. */
 export async function startPhone(): Promise<Phone> {
@@ -21,6 +23,7 @@ export async function startPhone(): Promise<Phone> {
   });
   onConnectionChange(connected => phone.connectionChanged(connected));
   onForegroundChange(inFront => phone.setInFront(inFront));
+  watchReleases(() => phone.store.dispatch(sync.actions.releaseReady()));
   phone.setInFront(true);
   loadDecoder();
   return phone;

@@ -4,6 +4,7 @@ import { AccountProvider } from '@/data/hooks';
 import { useSignOut } from '@/features/account/hooks/useSignOut';
 import { InactiveScreen } from '@/features/account/screens/InactiveScreen';
 import { SignInScreen } from '@/features/account/screens/SignInScreen';
+import { NewReleaseBanner } from '@/features/sync/components/NewReleaseBanner';
 import { SyncBanner, SyncButton } from '@/features/sync/components/SyncStatus';
 import { useAppState } from '@/state/store';
 
@@ -19,7 +20,12 @@ function SignedIn({ profile }: { profile: Profile }) {
       userName={profile.name}
       locationName={profile.location.name}
       onSignOut={signOut}
-      banner={<SyncBanner />}
+      banner={
+        <>
+          <SyncBanner />
+          <NewReleaseBanner />
+        </>
+      }
       homeStatus={<SyncButton />}
     />
   );

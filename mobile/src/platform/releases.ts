@@ -1,6 +1,5 @@
-/** Phones get new releases from their app store. */
-export function onNewRelease(
-  _listener: (reload: () => void) => void,
-): () => void {
-  return () => {};
-}
+// Phones get new releases from their app store, so there is nothing to watch or reload.
+
+export function watchReleases(_onReady: () => void): void {}
+
+export function loadNewRelease(): void {}

@@ -11,6 +11,8 @@ export interface SyncState {
   /** The queue has been held up and has not caught up since. An ordinary save never sets this. */
   behind: boolean;
   lastContactAt: number | null;
+  /** A browser has stored a newer release than the one that is running. */
+  newRelease: boolean;
 }
 
 const initialState: SyncState = {
@@ -18,6 +20,7 @@ const initialState: SyncState = {
   sending: false,
   behind: false,
   lastContactAt: null,
+  newRelease: false,
 };
 
 export const sync = createSlice({
@@ -27,6 +30,9 @@ export const sync = createSlice({
     contactMade(state, { payload }: PayloadAction<number>) {
       state.offline = false;
       state.lastContactAt = payload;
+    },
+    releaseReady(state) {
+      state.newRelease = true;
     },
     contactLost(state) {
       state.offline = true;

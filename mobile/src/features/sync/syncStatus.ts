@@ -13,7 +13,11 @@ export interface SyncStatus {
 }
 
 export function syncStatus(
-  { offline, sending, behind }: Omit<SyncState, 'lastContactAt'>,
+  {
+    offline,
+    sending,
+    behind,
+  }: Pick<SyncState, 'offline' | 'sending' | 'behind'>,
   { waiting: count, failed }: OutboxCounts,
   t: TFunction,
 ): SyncStatus {

@@ -45,6 +45,5 @@ export const sync = {
     empty: 'Nothing has been sent yet',
     footer: 'The log holds no passwords and no contents of documents.',
   },
-  newRelease: 'A new version of Outlet Link is ready.',
-  reload: 'Reload',
+  newRelease: 'A new version is ready – tap to reload',
 } as const;

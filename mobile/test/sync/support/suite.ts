@@ -2,9 +2,9 @@ import { afterAll, afterEach, beforeAll, vi } from 'vitest';
 
 import { startTestServer } from '@outlet-link/server/testing';
 
-import { i18n } from '@/i18n';
 import { outboxCounts } from '@/data/waitingItems';
 import { syncStatus } from '@/features/sync/syncStatus';
+import { i18n } from '@/i18n';
 
 import { openOutlet } from './outlet';
 import { phoneOf } from './testPhone';
