@@ -14,6 +14,7 @@ export async function writeServiceWorker(webDir) {
     dontCacheBustURLsMatching: /[-.][0-9a-f]{32}\./,
     navigateFallback: 'index.html',
     swDest: join(webDir, 'service-worker.js'),
+    importScripts: ['service-worker-routes.js'],
     inlineWorkboxRuntime: true,
     sourcemap: false,
     skipWaiting: true,
