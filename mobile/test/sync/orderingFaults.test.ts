@@ -2,9 +2,9 @@ import { beforeEach, expect, test } from 'vitest';
 
 import { api } from '@outlet-link/domain';
 
-import { NoAnswer } from '@/api/errors';
+import { reviewDraft, submitDraft } from '@/data/draftDecisions';
 import { draftNotices } from '@/data/draftEdits';
-import { draftOf, settleDraft, submitDraft } from '@/data/drafts';
+import { draftOf } from '@/data/drafts';
 import { orderList } from '@/data/orders';
 import { schedule } from '@/data/schedule';
 import { waitingEntries } from '@/data/waitingItems';
@@ -41,9 +41,16 @@ const cartons = draft =>
 const set = async (phone, sku, qty) =>
   setCartons(phone, await productOn(phone, sku), qty);
 
+const review = async phone =>
+  reviewDraft(phone.account, await phone.read(frozen));
+
 async function submit(phone) {
-  const { onServer } = await settleDraft(phone.account, 'frozen');
-  return submitDraft(phone.account, onServer, thursday);
+  const { order } = await submitDraft(
+    phone.account,
+    await review(phone),
+    thursday,
+  );
+  return order;
 }
 
 test.each([day, -day])(
@@ -81,13 +88,15 @@ test.each(['submitting again', 'a poll'])(
   async how => {
     const { phone } = await atOutlet();
     await set(phone, pizza, 5);
-    const { onServer } = await settleDraft(phone.account, 'frozen');
+    const reviewed = await review(phone);
     server.clock.set(inBerlin('13:59:59'));
-    server.faults.inject('drop-reply', { on: api.submitOrder });
-    await expect(
-      submitDraft(phone.account, onServer, thursday),
-    ).rejects.toBeInstanceOf(NoAnswer);
+    const lost = server.faults.inject('drop-reply', { on: api.submitOrder });
+    void lost.reached.then(() => (phone.online = false));
+    expect(await submitDraft(phone.account, reviewed, thursday)).toEqual({
+      kind: 'unanswered',
+    });
 
+    phone.online = true;
     server.clock.set(inBerlin('14:01:00'));
     await phone.restart();
     if (how === 'a poll') {
@@ -96,10 +105,10 @@ test.each(['submitting again', 'a poll'])(
     } else {
       // By now the screen offers the next window.
       const friday = { ...thursday, deliveryDate: '2027-01-08' };
-      await submitDraft(phone.account, onServer, friday);
+      await submitDraft(phone.account, reviewed, friday);
     }
     expect(await phone.read(orderList({}))).toMatchObject([
-      { id: onServer.id, status: 'submitted', ...thursday },
+      { id: reviewed.onServer.id, status: 'submitted', ...thursday },
     ]);
     expect((await phone.read(frozen)).lines).toEqual([]);
   },
@@ -158,9 +167,7 @@ test('fault 15: edits that arrive after a colleague submitted go into the next d
   expect(await ben.read(draftNotices('frozen'))).toMatchObject([
     { kind: 'late', orderNumber: order.number, changeCount: 2 },
   ]);
-  await expect(submit(ben)).rejects.toMatchObject({
-    problem: { code: 'invalid_lines' },
-  });
+  expect(await review(ben)).toMatchObject({ kind: 'faults' });
 });
 
 test('edits made after an attempt wait as a second request, and count as the same draft', async () => {
@@ -230,12 +237,15 @@ test('fault 17: when a carton doubles and a product is delisted meanwhile, submi
 
   expect(await phone.outbox()).toEqual([]);
   expect(await outlet.writeOffs()).toMatchObject([{ totalPieces: 24 }]);
-  const refusal = await submit(phone).catch(error => error.problem);
-  expect(refusal.lines.map(({ sku }) => sku)).toEqual([pizza, pudding]);
-  expect((await phone.read(frozen)).lines).toMatchObject([
-    { pieces: 60, fault: refusal.lines[0].fault },
-    { fault: refusal.lines[1].fault },
-  ]);
+  expect(await review(phone)).toMatchObject({
+    kind: 'faults',
+    draft: {
+      lines: [
+        { sku: pizza, pieces: 60, fault: 'pack_changed' },
+        { sku: pudding, fault: 'inactive' },
+      ],
+    },
+  });
 
   await set(phone, pizza, 5);
   await set(phone, pudding, null);
