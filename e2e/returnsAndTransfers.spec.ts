@@ -46,6 +46,12 @@ test('Acceptance check 8: return flow', async ({ phoneOf }) => {
   await outlet.context().setOffline(false);
   await expect(button(outlet, /^Outlet return RT-.*Requested$/)).toBeVisible();
 
+  await tap(outlet, 'New return');
+  await addLine(outlet, pizza, 1);
+  await tap(outlet, 'Discard return');
+  await tapInSheet(outlet, 'Discard');
+  await expect(button(outlet, 'New return')).toBeVisible();
+
   const manager = await phoneOf('manager@example.com');
   await tap(manager, 'Returns to decide 2');
   await button(manager, /^Riverside Market/)

@@ -1,11 +1,11 @@
 import type { Page } from '@playwright/test';
 
+import { button, lineRow } from './ordering';
 import { expect, openFromMenu, shown } from './test';
 
 type Name = string | RegExp;
 
-export const button = (page: Page, name: Name) =>
-  page.getByRole('button', { name, exact: true });
+export { button };
 
 export const tap = (page: Page, name: Name) => button(page, name).click();
 
@@ -26,7 +26,7 @@ export async function goTo(page: Page, entry: string) {
 /** Adds a product in the line editor. */
 export async function addLine(page: Page, sku: string, qty: number) {
   await page.getByRole('searchbox').fill(sku);
-  await page.getByTestId(`line-${sku}`).click();
+  await lineRow(page, sku).click();
   await tap(page, String(qty));
   await tap(page, /^(Done|Next)$/);
 }

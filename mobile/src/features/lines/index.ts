@@ -1,4 +1,5 @@
 export { Countdown, CutoffRow } from './components/Cutoff';
+export { DiscardButton } from './components/DiscardButton';
 export { DispatchRow, shownStatus } from './components/DispatchRow';
 export { DispatchSection } from './components/DispatchSection';
 export { DraftNotices } from './components/DraftNotices';

@@ -6,7 +6,6 @@ import { limits, returnInput, returnReasons } from '@outlet-link/domain';
 
 import {
   Button,
-  IconButton,
   notify,
   notifyFailure,
   Page,
@@ -14,7 +13,6 @@ import {
   Row,
   Section,
   TextField,
-  useConfirm,
 } from '@/components';
 import { validateWith } from '@/data/formErrors';
 import { useAccount, useData } from '@/data/hooks';
@@ -26,7 +24,7 @@ import {
   type ReturnFields,
   returnForm,
 } from '@/data/returnWrites';
-import { LineEditor } from '@/features/lines';
+import { DiscardButton, LineEditor } from '@/features/lines';
 import { useNavigation } from '@/routes';
 
 const kinds = ['to_dc', 'outlet'] as const;
@@ -55,7 +53,6 @@ function ReturnForm({ kept }: { kept: ReturnFields | null }) {
   const { t } = useTranslation();
   const account = useAccount();
   const navigation = useNavigation();
-  const confirm = useConfirm();
   // The id is the form's own, so saving it twice makes one return.
   const [initialValues] = useState<ReturnFields>(
     () =>
@@ -94,27 +91,15 @@ function ReturnForm({ kept }: { kept: ReturnFields | null }) {
     await form.submitForm();
   }
 
-  async function discard() {
-    const sure = await confirm({
-      title: t('returns.discardTitle'),
-      confirmLabel: t('common.unsaved.discard'),
-      cancelLabel: t('common.unsaved.keep'),
-      destructive: true,
-    });
-    if (!sure) return;
-    await keepReturnForm(account, null);
-    navigation.goBack();
-  }
-
   return (
     <LineEditor
       title={t('returns.new')}
       actions={
         (kept || form.dirty) && (
-          <IconButton
-            icon="trash-can-outline"
+          <DiscardButton
             label={t('returns.discard')}
-            onPress={discard}
+            question={t('returns.discardTitle')}
+            onDiscard={() => keepReturnForm(account, null)}
           />
         )
       }

@@ -4,7 +4,6 @@ import { limits, writeOffReasons } from '@outlet-link/domain';
 
 import {
   Button,
-  IconButton,
   notify,
   Page,
   PhotoCell,
@@ -13,7 +12,6 @@ import {
   Row,
   Section,
   TextField,
-  useConfirm,
 } from '@/components';
 import { useAccount, useData } from '@/data/hooks';
 import { withChange } from '@/data/lineChanges';
@@ -22,7 +20,7 @@ import {
   halfFilledWriteOff,
   type WriteOffForm,
 } from '@/data/writeOffs';
-import { LineEditor } from '@/features/lines';
+import { DiscardButton, LineEditor } from '@/features/lines';
 import { useNavigation } from '@/routes';
 
 import { useWriteOffForm } from '../hooks/useWriteOffForm';
@@ -31,7 +29,6 @@ function Form({ kept }: { kept: WriteOffForm }) {
   const { t } = useTranslation();
   const account = useAccount();
   const navigation = useNavigation();
-  const confirm = useConfirm();
   const { form, photo, setPhoto } = useWriteOffForm(kept, () => {
     notify(t('writeOffs.form.saved'), { tone: 'success' });
     navigation.goBack();
@@ -42,27 +39,15 @@ function Form({ kept }: { kept: WriteOffForm }) {
     !!errors.reason &&
     t('writeOffs.form.reasonMissing');
 
-  async function discard() {
-    const sure = await confirm({
-      title: t('writeOffs.form.discardQuestion'),
-      confirmLabel: t('common.unsaved.discard'),
-      cancelLabel: t('common.unsaved.keep'),
-      destructive: true,
-    });
-    if (!sure) return;
-    await discardHalfFilled(account);
-    navigation.goBack();
-  }
-
   return (
     <LineEditor
       title={t('writeOffs.new')}
       actions={
         (kept.fields || form.dirty || photo) && (
-          <IconButton
-            icon="trash-can-outline"
+          <DiscardButton
             label={t('writeOffs.form.discard')}
-            onPress={discard}
+            question={t('writeOffs.form.discardQuestion')}
+            onDiscard={() => discardHalfFilled(account)}
           />
         )
       }
