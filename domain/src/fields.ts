@@ -22,8 +22,8 @@ const unstorable = /[\u0000\ud800-\udfff]/u;
 
 export const isStorable = (value: string): boolean => !unstorable.test(value);
 
-export const formatCount = (count: number): string =>
-  count.toLocaleString('en');
+const countFormat = new Intl.NumberFormat('en');
+export const formatCount = (count: number): string => countFormat.format(count);
 
 /** Text that a person or an outside program supplies. */
 export function text(maxLength: number): z.ZodString {

@@ -13,7 +13,7 @@ import type { Account } from './core/account';
 import { syncCatalogue } from './core/catalogueSync';
 import { command } from './core/documents';
 import { readNow } from './core/source';
-import { draftKey, draftNotices } from './draftEdits';
+import { changeNotices, draftKey } from './draftEdits';
 import {
   type Draft,
   draftOf,
@@ -141,7 +141,7 @@ export async function discardDraft(
   async function forget(tx: Transaction) {
     for (const item of await waitingItems(tx))
       await outbox.store.remove(tx, item);
-    await draftNotices(channel).clear(tx, scope);
+    await changeNotices(tx, scope, channel, () => []);
   }
 
   // One transaction, so that the sender cannot take an edit between the look and the removal.

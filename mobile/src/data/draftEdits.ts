@@ -7,11 +7,12 @@ import {
   type PackSizes,
 } from '@outlet-link/domain';
 
+import type { Transaction } from '@/db/database';
 import { step, type WriteKind } from '@/outbox/writeKind';
 
 import { scopeOf } from './core/account';
 import { keepWritten } from './core/documents';
-import { type UnsentForm, unsentForm } from './core/unsentForms';
+import { unsentForm } from './core/unsentForms';
 import { orders } from './orders';
 
 /** One line's new value, with what is needed to show it before the server has it. */
@@ -36,9 +37,21 @@ export interface DraftEdits {
 export const draftKey = (channel: OrderChannel): string => `draft/${channel}`;
 
 /** What the server said of this person's edits, kept until they dismiss it. */
-export const draftNotices = (
+export const draftNotices =
+  unsentForm<Partial<Record<OrderChannel, DraftNotice[]>>>('draft notices');
+
+export async function changeNotices(
+  tx: Transaction,
+  scope: string,
   channel: OrderChannel,
-): UnsentForm<DraftNotice[]> => unsentForm(`notices/${channel}`);
+  change: (earlier: DraftNotice[]) => DraftNotice[],
+): Promise<void> {
+  const all = await draftNotices.get(tx, scope);
+  await draftNotices.keep(tx, scope, {
+    ...all,
+    [channel]: change(all?.[channel] ?? []),
+  });
+}
 
 function merge(earlier: DraftEdits, later: DraftEdits): DraftEdits | undefined {
   if (earlier.draftId !== later.draftId) return undefined;
@@ -83,9 +96,10 @@ export const draftEdits: WriteKind<DraftEdits> = {
           Date.parse(draft.updatedAt),
         );
         if (notices.length === 0) return;
-        const kept = draftNotices(item.payload.channel);
-        const earlier = (await kept.get(tx, scope)) ?? [];
-        await kept.keep(tx, scope, [...earlier, ...notices]);
+        await changeNotices(tx, scope, item.payload.channel, earlier => [
+          ...earlier,
+          ...notices,
+        ]);
       },
     }),
   ],

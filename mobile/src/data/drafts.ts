@@ -18,6 +18,7 @@ import { listSource } from './core/lists';
 import { derivedSource, type Source } from './core/source';
 import { unsentForm } from './core/unsentForms';
 import {
+  changeNotices,
   type DraftEdits,
   draftEdits,
   draftNotices,
@@ -100,7 +101,7 @@ function draftsOf(channels: readonly OrderChannel[]): Source<Draft[]> {
   const topics = [
     outboxTopicOf(draftEdits.name),
     ...unconfirmedSubmits.topics,
-    ...channels.flatMap(channel => draftNotices(channel).topics),
+    ...draftNotices.topics,
   ];
   return derivedSource(
     { ...draftList, refresh: refreshDrafts },
@@ -119,20 +120,19 @@ function draftsOf(channels: readonly OrderChannel[]): Source<Draft[]> {
       const details = await readDetails(sql, scope, orders, ids);
       const items = await outbox.store.ofKind(sql, draftEdits);
       const unconfirmed = (await unconfirmedSubmits.get(sql, scope)) ?? [];
-      return Promise.all(
-        channels.map(async channel => {
-          const stored = details.find(
-            ({ detail }) => channelOf(detail) === channel,
-          )?.detail;
-          const edits = items.filter(item => item.payload.channel === channel);
-          return {
-            channel,
-            ...overlay(account, stored, edits),
-            notices: (await draftNotices(channel).get(sql, scope)) ?? [],
-            unconfirmed: !!stored && unconfirmed.includes(stored.id),
-          };
-        }),
-      );
+      const notices = await draftNotices.get(sql, scope);
+      return channels.map(channel => {
+        const stored = details.find(
+          ({ detail }) => channelOf(detail) === channel,
+        )?.detail;
+        const edits = items.filter(item => item.payload.channel === channel);
+        return {
+          channel,
+          ...overlay(account, stored, edits),
+          notices: notices?.[channel] ?? [],
+          unconfirmed: !!stored && unconfirmed.includes(stored.id),
+        };
+      });
     },
   );
 }
@@ -179,5 +179,5 @@ export function dismissNotices(
   { db, scope }: Account,
   channel: OrderChannel,
 ): Promise<void> {
-  return db.write(tx => draftNotices(channel).clear(tx, scope));
+  return db.write(tx => changeNotices(tx, scope, channel, () => []));
 }

@@ -3,11 +3,11 @@ import { i18n } from '@/i18n';
 import { Database, type SqlDriver } from './database';
 import { migrations } from './migrations';
 
-export async function openDatabase(
-  driver: SqlDriver,
-): Promise<Database> {
+export async function openDatabase(driver: SqlDriver): Promise<Database> {
+  // Large pages, because a catalogue load rewrites most of each index at every commit.
   // FULL, because "saved" must survive a flat battery. The cache holds the search index.
   await driver.execAsync(`
+    PRAGMA page_size = 16384;
     PRAGMA journal_mode = WAL;
     PRAGMA synchronous = FULL;
     PRAGMA foreign_keys = ON;

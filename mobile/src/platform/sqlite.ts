@@ -1,9 +1,13 @@
-import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { openDatabaseAsync } from 'expo-sqlite';
 
-import { databaseName } from './sqlite.shared';
+import {
+  type Connection,
+  databaseName,
+  withPreparedStatements,
+} from './sqlite.shared';
 
 export { StorageUnavailable } from './sqlite.shared';
 
-export function openSqlite(): Promise<SQLiteDatabase> {
-  return openDatabaseAsync(databaseName);
+export async function openSqlite(): Promise<Connection> {
+  return withPreparedStatements(await openDatabaseAsync(databaseName));
 }

@@ -1,6 +1,11 @@
-import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { openDatabaseAsync } from 'expo-sqlite';
 
-import { databaseName, StorageUnavailable } from './sqlite.shared';
+import {
+  type Connection,
+  databaseName,
+  StorageUnavailable,
+  withPreparedStatements,
+} from './sqlite.shared';
 
 export { StorageUnavailable };
 
@@ -26,8 +31,11 @@ function claimStorage(): Promise<void> {
   });
 }
 
-export async function openSqlite(): Promise<SQLiteDatabase> {
+export async function openSqlite(): Promise<Connection> {
   if (!window.isSecureContext) throw new StorageUnavailable('insecure_context');
   if (!holdsLock) await claimStorage();
-  return openDatabaseAsync(databaseName);
+  const database = await openDatabaseAsync(databaseName);
+  // There is no shared memory here, and without this SQLite quietly refuses WAL.
+  await database.execAsync('PRAGMA locking_mode = EXCLUSIVE');
+  return withPreparedStatements(database);
 }

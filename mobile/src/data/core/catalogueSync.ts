@@ -33,6 +33,7 @@ export const catalogueProgress = setting<CatalogueProgress>('catalogue');
 
 /** Case and accents removed, as both stored text and searches are. */
 export function folded(text: string): string {
+  if (!/[^\0-\x7f]/.test(text)) return text.toLowerCase();
   return text
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')

@@ -33,9 +33,8 @@ export function ProductGrid({
     search,
     categoryIds,
   );
-  const showing = `${search} ${categoryIds?.join()}`;
-  useEffect(() => list.current?.scrollToTop(), [showing]);
-  return (
+
+  const grid = (
     <GroupedList
       ref={list}
       query={query}
@@ -61,4 +60,12 @@ export function ProductGrid({
       )}
     />
   );
+
+  // Until a key's results are read the grid stands as it is: drawing it again would only delay them.
+  const shown = useRef({ grid, filter: '' });
+  if (!query.outdated)
+    shown.current = { grid, filter: `${search} ${categoryIds?.join()}` };
+  const { filter } = shown.current;
+  useEffect(() => list.current?.scrollToTop(), [filter]);
+  return shown.current.grid;
 }

@@ -1,26 +1,26 @@
 import { useTranslation } from 'react-i18next';
 
-import type { Schedule } from '@outlet-link/domain';
-
 import { Cell, Section, Text } from '@/components';
 import { drafts } from '@/data/drafts';
 import { useData, useProfile, useTime } from '@/data/hooks';
-import { windowOf } from '@/data/schedule';
+import { schedule, windowOf } from '@/data/schedule';
 import { CutoffRow, DraftNotices } from '@/features/lines';
 import { useNavigation } from '@/routes';
 
 /** Each line's next cut-off, the most urgent first, under any news of its draft. */
-export function Cutoffs({ schedule }: { schedule: Schedule }) {
+export function Cutoffs() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const time = useTime();
   const isVan = useProfile().location.type === 'van';
+  const { data: supply } = useData(schedule);
   const { data: all = [] } = useData(drafts);
+  if (!supply) return null;
 
-  const rows = schedule.lines
+  const rows = supply.lines
     .map(({ dcLine: channel }) => {
       const draft = all.find(each => each.channel === channel);
-      const window = windowOf(schedule, channel, time.now);
+      const window = windowOf(supply, channel, time.now);
       const due = window ? Date.parse(window.cutoffAt) : Number.MAX_VALUE;
       return { channel, draft, window, due, started: !!draft?.lines.length };
     })

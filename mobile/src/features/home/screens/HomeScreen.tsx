@@ -31,7 +31,7 @@ export function HomeScreen() {
       title={location.name}
       query={{ ...query, data: true, refresh: () => phone.syncNow() }}
     >
-      {query.data && <Cutoffs schedule={query.data} />}
+      <Cutoffs />
       <TileGrid>
         {tiles.map(tile => (
           <CountedTile key={tile.route} {...tile} />
