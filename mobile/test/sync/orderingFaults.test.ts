@@ -3,7 +3,6 @@ import { beforeEach, expect, test } from 'vitest';
 import { api } from '@outlet-link/domain';
 
 import { reviewDraft, submitDraft } from '@/data/draftDecisions';
-import { draftNotices } from '@/data/draftEdits';
 import { draftOf } from '@/data/drafts';
 import { orderList } from '@/data/orders';
 import { schedule } from '@/data/schedule';
@@ -144,8 +143,8 @@ test.each([
         { sku: pudding, qty: 3 },
       ]);
     }
-    expect(await phones[first].read(draftNotices('frozen'))).toBeNull();
-    expect(await phones[second].read(draftNotices('frozen'))).toMatchObject([
+    expect((await phones[first].read(frozen)).notices).toEqual([]);
+    expect((await phones[second].read(frozen)).notices).toMatchObject([
       { kind: 'replaced', previous },
     ]);
   },
@@ -164,7 +163,7 @@ test('fault 15: edits that arrive after a colleague submitted go into the next d
     { sku: pizza, qty: 7, alreadyIn: order.number },
     { sku: pudding, qty: 3, alreadyIn: null },
   ]);
-  expect(await ben.read(draftNotices('frozen'))).toMatchObject([
+  expect((await ben.read(frozen)).notices).toMatchObject([
     { kind: 'late', orderNumber: order.number, changeCount: 2 },
   ]);
   expect(await review(ben)).toMatchObject({ kind: 'faults' });
@@ -186,7 +185,7 @@ test('edits made after an attempt wait as a second request, and count as the sam
     [pizza]: 5,
     [pudding]: 3,
   });
-  expect(await phone.read(draftNotices('frozen'))).toBeNull();
+  expect((await phone.read(frozen)).notices).toEqual([]);
 });
 
 test('a refused edit holds back later edits of its draft, and no other document', async () => {
