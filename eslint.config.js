@@ -123,6 +123,14 @@ export default defineConfig(
     rules: {
       'react-hooks/rules-of-hooks': 'error',
       'react-hooks/exhaustive-deps': 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "JSXElement[openingElement.name.name!='Text'] > JSXExpressionContainer > Literal[value=' ']",
+          message: 'A phone draws text only inside Text, even a space.',
+        },
+      ],
       // Metro finds assets, and Jest its mocks, through require().
       '@typescript-eslint/no-require-imports': 'off',
     },

@@ -55,7 +55,6 @@ export function ChangePasswordScreen({
       }
     >
       <View role="form">
-        {' '}
         <Section
           footer={t('account.changePassword.help', {
             count: limits.passwordMinimum,

@@ -39,7 +39,6 @@ export function SignInScreen() {
         <Notice tone="warning" message={t('account.signIn.expired')} />
       )}
       <View role="form">
-        {' '}
         <Section>
           <TextField
             label={t('account.email')}
