@@ -1,5 +1,4 @@
-import type { TextProps as NativeTextProps } from 'react-native';
-import { Text as PaperText } from 'react-native-paper';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { fontFamily, type Tone, typography, useTheme } from '@/theme';
 
@@ -31,17 +30,26 @@ export function Text({
 }: Props) {
   const color = useInk(tone);
   return (
-    <PaperText
+    <NativeText
       {...rest}
       style={[
-        typography[variant],
-        { color, fontFamily },
-        centered && { textAlign: 'center' },
-        struck && { textDecorationLine: 'line-through' },
+        styles.text,
+        styles[variant],
+        { color },
+        centered && styles.centered,
+        struck && styles.struck,
         style,
       ]}
     >
       {children}
-    </PaperText>
+    </NativeText>
   );
 }
+
+// A sheet rather than Paper's Text: browsers work out inline styles anew for every row of a list.
+const styles = StyleSheet.create({
+  ...typography,
+  text: { fontFamily, textAlign: 'left' },
+  centered: { textAlign: 'center' },
+  struck: { textDecorationLine: 'line-through' },
+});

@@ -69,7 +69,8 @@ export const draftEdits: WriteKind<DraftEdits> = {
   name: 'draft',
   documentKey: ({ channel }) => draftKey(channel),
   merge,
-  gatherMs: 2_000,
+  // Each reply holds the whole draft. Submitting or leaving the app sends at once.
+  gatherMs: 5_000,
   steps: [
     step(api.editDraft, {
       request: ({ authorId, locationId, payload }) => ({
