@@ -362,7 +362,7 @@ test('offline nothing is submitted; late edits wait for Add or Drop; a submit wh
     shown(page, `2 changes of yours came after ${number} was submitted`),
   ).toBeVisible();
   await expect(
-    shown(page, `Sam submitted this draft as ${number}.`),
+    shown(page, `Sam submitted this draft as ${number}.`).first(),
   ).toBeVisible();
   await button(page, 'Got it').click();
   await expect(lineRow(page, pizza)).toContainText(

@@ -146,6 +146,8 @@ export function GroupedList<Data, Item>({
       refreshControl={refreshControl}
       onEndReached={query?.loadMore}
       onEndReachedThreshold={1}
+      // Every card is drawn again for each search, so few are kept beyond the edges.
+      drawDistance={minCardWidth ? 100 : undefined}
       contentContainerStyle={{
         paddingHorizontal: gutter,
         paddingBottom: space.xl,

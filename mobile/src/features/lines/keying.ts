@@ -150,7 +150,10 @@ export class Keying {
   async moveTo(next?: QuantityItem): Promise<boolean> {
     const { entry } = this;
     if (this.asking) return false;
-    if (next && next.product.id === entry?.item.product.id) return true;
+    if (next && next.product.id === entry?.item.product.id) {
+      this.show({ ...entry, selected: true });
+      return true;
+    }
     if (entry?.touched) {
       const reading = readEntry(entry);
       if ('error' in reading) {

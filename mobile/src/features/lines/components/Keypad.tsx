@@ -129,7 +129,9 @@ export function Keypad({ onLayout, ...props }: Props & { onLayout(): void }) {
   const field = useRef<TextInput>(null);
   const refocus = useRef(() => field.current?.focus()).current;
   const entry = useSyncExternalStore(keying.subscribe, () => keying.entry);
-  useEffect(refocus, [refocus, entry?.item]);
+  useEffect(() => {
+    if (entry?.selected) refocus();
+  }, [entry, refocus]);
 
   const shortcuts: Record<string, (() => void) | undefined> = {
     ArrowDown: () => actions.step(1),
@@ -169,7 +171,7 @@ export function Keypad({ onLayout, ...props }: Props & { onLayout(): void }) {
 }
 
 const useStyles = makeStyles(({ dark, colors, tones }) => ({
-  unseen: { ...StyleSheet.absoluteFill, opacity: 0, pointerEvents: 'none' },
+  unseen: { ...StyleSheet.absoluteFill, opacity: 0 },
   keys: { flexDirection: 'row', flexWrap: 'wrap', padding: space.xs },
   place: { width: '25%', padding: space.xs },
   wide: { width: '50%' },

@@ -13,7 +13,7 @@ const endings: readonly string[] = [
 ];
 
 interface Props {
-  events: readonly StatusEvent[];
+  events: readonly Pick<StatusEvent, 'status' | 'at' | 'byName' | 'note'>[];
   /** The usual course of such a document. Its next step is shown as still to come. */
   course?: readonly Status[];
 }

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '@/components';
+import { Notice, notify } from '@/components';
 import { useData, useProfile } from '@/data/hooks';
 import { orderDetail } from '@/data/orders';
 import { useNavigation } from '@/routes';
@@ -21,7 +21,7 @@ export function EndedDraft({ id, awaited }: Props) {
   const showSubmitted = useShowSubmitted();
   const me = useProfile();
   const { data: order } = useData(orderDetail(id));
-  const ending = order?.events.find(event => event.status !== 'draft');
+  const ending = order?.events[0];
   const submitted = ending?.status === 'submitted';
 
   const wentThrough = awaited && submitted && ending.by === me.id;
@@ -29,19 +29,27 @@ export function EndedDraft({ id, awaited }: Props) {
     if (wentThrough) showSubmitted(id);
   }, [id, showSubmitted, wentThrough]);
 
-  if (!order || !ending || wentThrough) return null;
-  const { byName: name } = ending;
-  return submitted ? (
+  const name = ending?.byName ?? '';
+  const message =
+    order && submitted
+      ? t('ordering.draft.submittedBy', { name, number: order.number })
+      : t('ordering.draft.discardedBy', { name });
+  // Someone far down a long list sees only that its quantities have gone.
+  const byColleague = !!ending && ending.by !== me.id;
+  useEffect(() => {
+    if (byColleague) notify(message, { tone: 'warning' });
+  }, [byColleague, message]);
+
+  if (!ending || wentThrough) return null;
+  return (
     <Notice
-      message={t('ordering.draft.submittedBy', { name, number: order.number })}
+      message={message}
       actions={[
-        {
+        submitted && {
           label: t('ordering.draft.viewOrder'),
           onPress: () => navigation.navigate('Order', { id }),
         },
       ]}
     />
-  ) : (
-    <Notice message={t('ordering.draft.discardedBy', { name })} />
   );
 }

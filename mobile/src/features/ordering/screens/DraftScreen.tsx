@@ -70,14 +70,13 @@ export function DraftScreen({ route, navigation }: ScreenProps<'Draft'>) {
       );
     }
     if (firstFault) {
-      const names = [...faults.keys()].map(
-        id => ordering.byProduct.get(id)?.sku ?? '',
-      );
+      const name = ordering.byProduct.get(firstFault)?.name ?? '';
+      const more = t('lines.andMore', { count: faults.size - 1 });
       return (
         <Notice
           tone="danger"
           title={t('ordering.faults.title', { count: faults.size })}
-          message={firstFew(names).join(', ')}
+          message={faults.size > 1 ? `${name} ${more}` : name}
           actions={[
             {
               label: t('ordering.faults.show'),

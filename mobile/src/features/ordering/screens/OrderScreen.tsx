@@ -52,7 +52,13 @@ export function OrderScreen({ route }: ScreenProps<'Order'>) {
           )}
           {/* Above the lines, of which there may be hundreds. */}
           {isOutlet && <OrderActions order={order} time={time} />}
-          <StatusTimeline events={order.events} course={orderSteps} />
+          <StatusTimeline
+            events={[
+              { status: 'draft', at: order.createdAt, byName: '', note: null },
+              ...order.events,
+            ]}
+            course={orderSteps}
+          />
           <OrderDeliveries deliveries={order.deliveries} time={time} />
         </>
       )}

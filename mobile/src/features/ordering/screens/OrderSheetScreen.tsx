@@ -21,6 +21,8 @@ import {
 } from '@/features/lines';
 import type { ScreenProps } from '@/routes';
 
+import { EndedDraft } from '../components/EndedDraft';
+import { useEndedDraft } from '../hooks/useEndedDraft';
 import { faultText, setByText } from '../lineNotes';
 
 export function OrderSheetScreen({
@@ -30,10 +32,12 @@ export function OrderSheetScreen({
   const { channel } = route.params;
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
+  const [scannedSku, setScannedSku] = useState<string>();
   const { draft, byProduct, usual, from, window, time, save } =
     useOrdering(channel);
   const keying = useKeying(draft.data?.lines, save);
   const me = useProfile();
+  const ended = useEndedDraft(draft.data);
 
   const usualGroups = useData(usualProducts(from));
   const hasUsual = usualGroups.data?.length !== 0;
@@ -56,6 +60,8 @@ export function OrderSheetScreen({
     <QuantityPage<unknown>
       {...listed}
       keying={keying}
+      // Leaves the box empty for the next scan.
+      onDone={search === scannedSku ? () => setSearch('') : undefined}
       title={t(`common.dcLines.${channel}`)}
       // No row is offered before the draft says what it holds.
       query={draft.data ? (showsUsual ? usualGroups : listed.query) : draft}
@@ -79,6 +85,7 @@ export function OrderSheetScreen({
             onSearch={setSearch}
             onPick={product => {
               setSearch(product.sku);
+              setScannedSku(product.sku);
               void keying.moveTo(itemOf(product));
             }}
           />
@@ -86,9 +93,10 @@ export function OrderSheetScreen({
         </>
       }
       above={
-        (listed.above || hasNotices) && (
+        (listed.above || ended || hasNotices) && (
           <>
             {listed.above}
+            {ended && <EndedDraft {...ended} />}
             {draft.data && <DraftNotices draft={draft.data} />}
           </>
         )
