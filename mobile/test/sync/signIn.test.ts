@@ -105,6 +105,20 @@ test('tokens left in the keychain by an uninstalled app sign nobody in', async (
   expect(reinstalled.keystore).toBeNull();
 });
 
+test('a keystore that cannot be read leads to the sign-in screen', async () => {
+  const phone = new TestPhone(server, {
+    secureStore: {
+      read: () => Promise.reject(new Error('Could not decrypt data')),
+      write: async () => {},
+    },
+  });
+  await phone.start();
+  expect(phone.state.session.profile).toBeNull();
+  await phone.phone.signIn({ email: riverside, password: server.password });
+  expect(phone.state.session.profile.email).toBe(riverside);
+  await phone.kill();
+});
+
 test('the app follows a move to another outlet and a new role', async () => {
   const email = 'mover@example.com';
   await server.addAccount(email, 'outlet', '001');

@@ -25,7 +25,8 @@ export class StoredSignIn {
 
   async load(): Promise<{ profile: Profile; tokens: Tokens } | undefined> {
     const profile = await this.db.read(storedProfile.read);
-    const stored = await this.keystore.read();
+    // Android can lose the key to an entry. Signing in again replaces it, and the queue is kept.
+    const stored = await this.keystore.read().catch(() => null);
     if (!stored) return undefined;
     const { profileId, ...tokens } = JSON.parse(stored) as Secret;
     if (profile?.id === profileId) return { profile, tokens };

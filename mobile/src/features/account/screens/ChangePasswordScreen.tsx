@@ -1,7 +1,7 @@
 import { useRef } from 'react';
+import { type TextInput, View } from 'react-native';
 import { useFormik } from 'formik';
 import { useTranslation } from 'react-i18next';
-import { type TextInput, View } from 'react-native';
 
 import { api, limits, passwordChange } from '@outlet-link/domain';
 

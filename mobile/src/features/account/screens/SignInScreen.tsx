@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
+import { type TextInput, View } from 'react-native';
 import { useFormik } from 'formik';
 import { useTranslation } from 'react-i18next';
-import { type TextInput, View } from 'react-native';
 
 import { credentials } from '@outlet-link/domain';
 
