@@ -7,6 +7,8 @@ import { describe, expect, test } from 'vitest';
 import { api, limits } from '@outlet-link/domain';
 
 import { previewPhoto, savePhoto } from '../src/features/media/store';
+import { runUpkeep } from '../src/start';
+import { day } from '../src/time';
 import { idsOf, piecesOfLines, useChain } from './logistics';
 import { pizza, refusalOf, setLine } from './ordering';
 
@@ -257,5 +259,31 @@ describe('write-offs', () => {
     ] as const;
     for (const [fault, refusal] of faults)
       expect(refusalOf(await send(await input(fault)))).toBe(refusal);
+  });
+
+  // Last, since the months that pass end the other accounts' sign-ins.
+  test('may follow their photo by months, and a photo that none names is then deleted', async () => {
+    const uploadOf = async colour =>
+      (await upload(await picture(9, 9, colour).jpeg().toBuffer())).body.path;
+    const wait = async days => {
+      chain.server.clock.advance(days * day);
+      await runUpkeep(chain.server.services);
+    };
+    const filesOf = async path =>
+      (await storedFiles()).filter(file =>
+        file.endsWith(path.replace('/media/', '')),
+      ).length;
+    const paths = await Promise.all(['gold', 'navy', 'plum'].map(uploadOf));
+    const [named, abandoned] = paths;
+
+    await wait(119);
+    expect((await send(await input({ photoPath: named }))).status).toBe(200);
+    await uploadOf('plum');
+    await wait(2);
+    expect(await Promise.all(paths.map(filesOf))).toEqual([2, 0, 2]);
+    expect(refusalOf(await send(await input({ photoPath: abandoned })))).toBe(
+      '422 photo_missing',
+    );
+    expect((await download(await uploadOf('navy'))).status).toBe(200);
   });
 });

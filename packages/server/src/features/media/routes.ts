@@ -1,25 +1,27 @@
 import { api, roles } from '@outlet-link/domain';
 
+import { checkAuthor } from '../../http/callers';
 import { notFound } from '../../http/refusal';
 import { type Feature, route } from '../../http/route';
-import { isProductPhoto, photoPathOf, readPhoto, savePhoto } from './store';
-import { maySeeUpload, receiveFile, recordUpload } from './uploads';
+import { isProductPhoto, photoPathOf, readPhoto } from './store';
+import {
+  forgetUnusedUploads,
+  maySeeUpload,
+  receiveFile,
+  storeUpload,
+} from './uploads';
 
 export const media: Feature = {
   routes: [
     route(api.uploadPhoto, {
       access: ['outlet'],
-      async upload({ request, settings, caller }) {
+      async upload(context) {
+        const { request, caller, query, now } = context;
         const bytes = await receiveFile(request);
-        return {
-          bytes,
-          path: await savePhoto(settings.photoDir, bytes, caller),
-        };
+        checkAuthor(caller, query);
+        return { bytes, path: await storeUpload(context, bytes, caller, now) };
       },
-      async handle({ db, caller, upload: { path }, now }) {
-        await recordUpload(db, path, caller.locationId, now);
-        return { path };
-      },
+      handle: async ({ upload: { path } }) => ({ path }),
     }),
     route(api.photo, {
       access: [...roles, 'back_office'],
@@ -38,4 +40,5 @@ export const media: Feature = {
       },
     }),
   ],
+  upkeep: forgetUnusedUploads,
 };

@@ -96,6 +96,17 @@ export async function savePhoto(
   return photoPathOf(name);
 }
 
+export async function removePhoto(
+  photoDir: string,
+  path: string,
+): Promise<void> {
+  // The full size goes first, since it stands for both.
+  for (const size of ['full', 'thumb'] as const) {
+    const place = locate(photoDir, path.slice(pathPrefix.length), size);
+    if (place) await rm(place.file, { force: true });
+  }
+}
+
 export async function hasProductPhoto(
   photoDir: string,
   path: string,

@@ -5,7 +5,13 @@ import { limits } from '@outlet-link/domain';
 import type { Db } from '../../db/database';
 import type { Caller } from '../../http/callers';
 import { Refusal } from '../../http/refusal';
+import type { Services } from '../../services';
+import { day, earlier } from '../../time';
 import { photoTooLarge } from './picture';
+import { previewPhoto, removePhoto, savePhoto } from './store';
+
+/** A queued write-off may follow its photo by weeks. */
+const unusedKeptFor = 120 * day;
 
 /** Room for the form's boundaries and part headers. */
 const formOverhead = 64 * 1024;
@@ -41,17 +47,39 @@ export async function receiveFile(request: FastifyRequest): Promise<Buffer> {
   return part.bytes;
 }
 
-/** Lets the location's write-offs name a photo that `savePhoto` has stored for it. */
-export async function recordUpload(
-  db: Db,
-  path: string,
-  locationId: string,
+/**
+ * Stores a photo that the location's write-offs may name. Its row comes first,
+ * so that `forgetUnusedUploads` knows of every file and never takes a fresh one.
+ */
+export async function storeUpload(
+  { db, settings }: Services,
+  bytes: Buffer,
+  owner: { locationId: string },
   now: Date,
-): Promise<void> {
+): Promise<string> {
   await db.query(
-    'insert into uploads (path, location_id, created_at) values ($1, $2, $3) on conflict do nothing',
-    [path, locationId, now],
+    `insert into uploads (path, location_id, created_at) values ($1, $2, $3)
+     on conflict (path) do update set created_at = $3`,
+    [await previewPhoto(bytes, owner), owner.locationId, now],
   );
+  return savePhoto(settings.photoDir, bytes, owner);
+}
+
+/** The rows stay locked until their files are gone, so an upload of the same bytes waits and writes them anew. */
+export function forgetUnusedUploads({
+  db,
+  settings,
+  clock,
+}: Services): Promise<void> {
+  return db.transaction(async tx => {
+    const unused = await tx.query<{ path: string }>(
+      `delete from uploads u
+       where created_at < $1 and not exists (select from write_offs where photo_path = u.path)
+       returning path`,
+      [earlier(clock(), unusedKeptFor)],
+    );
+    for (const { path } of unused) await removePhoto(settings.photoDir, path);
+  });
 }
 
 /** A write-off's photo is for its outlet, that outlet's DC, the DC it had at the time, and the back office. */
