@@ -173,6 +173,16 @@ describe('tokens', () => {
     },
   );
 
+  test('a client that refreshes in a loop is slowed down, and stays in', async () => {
+    const { body: first } = await logIn();
+    const statuses = await statusesOf(125, () => refresh(first));
+    expect(statuses.filter(status => status === 200)).toHaveLength(120);
+    expect(refusalOf(await refresh(first))).toBe('429 too_many_requests');
+    expect((await refresh((await logIn()).body)).status).toBe(200);
+    server.clock.advance(minute);
+    expect((await refresh(first)).status).toBe(200);
+  });
+
   test('a sign-in lasts while it is used, and ends after 30 idle days', async () => {
     let tokens = await server.tokensOf(email);
     for (let month = 0; month < 3; month++) {

@@ -3,10 +3,13 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import type { Tokens } from '@outlet-link/domain';
 
 import type { Db } from '../../db/database';
-import { day, earlier } from '../../time';
+import { Refusal } from '../../http/refusal';
+import { day, earlier, minute } from '../../time';
 import { hashOf, inactiveAccount } from './people';
 
 const idleLife = 30 * day;
+/** Each refresh leaves a row. A phone needs four an hour, so only a client caught in a loop gets here. */
+const refreshesPerMinute = 120;
 
 const newToken = () => randomBytes(32).toString('base64url');
 
@@ -45,6 +48,20 @@ export function startSignIn(
     );
     return issuePair(tx, pair, now);
   });
+}
+
+async function checkPace(tx: Db, signInId: string, now: Date) {
+  const recent = await tx.query(
+    'select from token_pairs where sign_in_id = $1 and parent_id is not null and issued_at > $2',
+    [signInId, earlier(now, minute)],
+  );
+  if (recent.length >= refreshesPerMinute) {
+    throw new Refusal(
+      'too_many_requests',
+      `At most ${refreshesPerMinute} refreshes a minute a sign-in.`,
+      { retryAfterSeconds: 60 },
+    );
+  }
 }
 
 export type Rotation =
@@ -87,6 +104,7 @@ export function rotate(
       return { outcome: 'reused', profileId };
     }
     if (!pair.isActive) throw inactiveAccount();
+    await checkPace(tx, signInId, now);
     await tx.query(
       'update sign_ins set confirmed_pair_id = $2, refreshed_at = $3 where id = $1',
       [signInId, pair.id, now],
