@@ -2,17 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import compress from '@fastify/compress';
 import etag from '@fastify/etag';
-import swagger from '@fastify/swagger';
 import Fastify, {
   type FastifyInstance,
   type FastifyReply,
   type FastifyRequest,
   LogController,
 } from 'fastify';
-import {
-  jsonSchemaTransform,
-  validatorCompiler,
-} from 'fastify-type-provider-zod';
+import { validatorCompiler } from 'fastify-type-provider-zod';
 import helmet from 'helmet';
 
 import { headerNames, limits } from '@outlet-link/domain';
@@ -21,6 +17,7 @@ import { features } from './features';
 import { acceptBodies } from './http/bodies';
 import { addRoute } from './http/endpoints';
 import { guardRoutes } from './http/gate';
+import { describeRoutes } from './http/openApi';
 import { sendProblem } from './http/problems';
 import { notFound } from './http/refusal';
 import { serveWebApp } from './http/webApp';
@@ -56,27 +53,6 @@ const setSecurityHeaders = helmet({
   contentSecurityPolicy: { useDefaults: false, directives: contentPolicy },
   xFrameOptions: { action: 'deny' },
 });
-
-async function describeRoutes(app: FastifyInstance) {
-  await app.register(swagger, {
-    openapi: {
-      openapi: '3.1.0',
-      info: { title: 'Outlet Link', version: '1.0.0' },
-      components: {
-        securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } },
-      },
-    },
-    transform: jsonSchemaTransform,
-  });
-  app.get(
-    '/openapi.json',
-    {
-      config: { access: 'public' },
-      schema: { summary: 'This description', security: [] },
-    },
-    () => app.swagger(),
-  );
-}
 
 /** One line a request, with neither headers nor query string nor body. */
 function logRequests(app: FastifyInstance) {

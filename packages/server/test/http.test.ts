@@ -201,3 +201,20 @@ test.each([
   expect(() => readSettings(env)).toThrow(why);
   expect(() => readSettings(env)).not.toThrow(/\n|secret/);
 });
+
+test('the description covers uploads and the Idempotency-Key', async () => {
+  const { paths } = await (await fetch(`${server.url}/openapi.json`)).json();
+  const file = { type: 'string', format: 'binary' };
+  expect(paths['/media'].post.requestBody.content).toMatchObject({
+    'multipart/form-data': { schema: { properties: { file } } },
+  });
+  expect(paths['/imports/{kind}'].post.requestBody.content).toEqual({
+    'application/octet-stream': { schema: file },
+  });
+  expect(paths['/deliveries'].post.parameters).toMatchObject([
+    { in: 'header', name: 'idempotency-key', required: false },
+  ]);
+  expect(
+    paths['/deliveries'].get.parameters.map(each => each.in),
+  ).not.toContain('header');
+});
