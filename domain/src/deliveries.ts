@@ -75,7 +75,7 @@ const shippedLines = oneLinePerProduct(
   z.object({
     productId: id,
     /** By default the unit that was ordered. */
-    unit: unit.optional(),
+    unit: unit.nullish(),
     qty: z.int().min(0).max(limits.quantity),
   }),
 );
@@ -91,17 +91,17 @@ export const deliveryPlan = z
     orderId: id.nullish(),
     toId: id.nullish(),
     driverId: id.nullish(),
-    date: date.optional(),
-    slot: slot.optional(),
-    stopSeq: z.int().min(0).max(lastStop).optional(),
-    partial: z.boolean().optional(),
+    date: date.nullish(),
+    slot: slot.nullish(),
+    stopSeq: z.int().min(0).max(lastStop).nullish(),
+    partial: z.boolean().nullish(),
     /** By default all that is not yet shipped. When given, a product left out ships 0. */
-    lines: shippedLines.optional(),
+    lines: shippedLines.nullish(),
     pallets: z
       .array(
         z.object({
-          qrCode: scannedCode.optional(),
-          lines: shippedLines.optional(),
+          qrCode: scannedCode.nullish(),
+          lines: shippedLines.nullish(),
         }),
       )
       .max(limits.palletsPerDelivery, palletLimitRefusal)
@@ -139,7 +139,7 @@ export function openLines(
 export const deliveryMove = authored
   .extend({
     status: deliveryStatus.exclude(['planned']),
-    reason: note.optional(),
+    reason: note.nullish(),
     /** When the driver pressed the button, which may be long before it arrives. */
     at: instant.optional(),
   })

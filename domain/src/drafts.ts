@@ -4,6 +4,7 @@ import { authored, date, id, instant, version } from './fields';
 import { amount, lineInput, listOfLines } from './lines';
 import { order } from './orders';
 import { slot } from './schedule';
+import { units } from './units';
 
 const seenValue = {
   /** What the line showed when it was edited (null: no line). Another value on the server earns a notice. */
@@ -11,10 +12,13 @@ const seenValue = {
 };
 
 /** An absolute value for one line: quantities are never added together. */
-export const draftChange = z.union([
-  z.object({ productId: id, remove: z.literal(true), ...seenValue }),
-  lineInput.extend(seenValue),
-]);
+export const draftChange = z.union(
+  [
+    z.object({ productId: id, remove: z.literal(true), ...seenValue }),
+    lineInput.extend(seenValue),
+  ],
+  `Expected a productId with a unit (${units.join(', ')}) and a number as qty, or with remove: true`,
+);
 export type DraftChange = z.infer<typeof draftChange>;
 
 /**

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { limits } from './limits';
 
-export const id = z.guid().toLowerCase();
+export const id = z.guid('Expected a UUID').toLowerCase();
 
 /** Rises whenever anything in a document's detail changes. */
 export const version = z.int().nonnegative();
@@ -12,7 +12,11 @@ const wrongYear = 'Expected a year from 2000 to 2999';
 
 export const date = z.iso.date().refine(thisMillennium, wrongYear);
 export const instant = z.iso
-  .datetime({ offset: true })
+  .datetime({
+    offset: true,
+    abort: true,
+    error: 'Expected a time with its zone, such as 2027-01-06T07:00:00Z',
+  })
   .regex(/:\d\d(\.\d{1,9})?(Z|[+-](0\d|1[0-4]):\d\d)$/, 'Expected a real time')
   .refine(thisMillennium, wrongYear);
 

@@ -22,7 +22,7 @@ export const returnInput = authored.extend({
   /** Lines of different DCs become separate returns; the first keeps this id. */
   id,
   kind: returnKind,
-  note: note.optional(),
+  note: note.nullish(),
   lines: oneLinePerProduct(lineInput.extend({ reason: returnReason })).min(
     1,
     'A return needs at least one line',
@@ -57,7 +57,7 @@ export type Return = z.infer<typeof returnDetail>;
 export const returnMove = authored
   .extend({
     status: returnStatus.exclude(['requested']),
-    reason: note.optional(),
+    reason: note.nullish(),
   })
   .refine(move => move.status !== 'rejected' || Boolean(move.reason), {
     path: ['reason'],

@@ -7,7 +7,6 @@ import {
   deliveryPlan,
   deliverySummary,
   labelsQuery,
-  scannedCode,
 } from '../deliveries';
 import { id, pageOf } from '../fields';
 import {
@@ -59,7 +58,8 @@ export const deliveryEndpoints = {
     method: 'GET',
     path: '/deliveries/lookup',
     summary: 'The delivery that a delivery or pallet code belongs to',
-    query: z.object({ code: scannedCode }),
+    // A camera reads any text, and what cannot be a code is simply unknown.
+    query: z.object({ code: z.string() }),
     reply: delivery,
   },
   delivery: {

@@ -343,3 +343,28 @@ describe('lists', () => {
     expect(idsOf(await list({ status: 'departed' }))).toEqual([planned[0].id]);
   });
 });
+
+test('a plan may give null for whatever it leaves out', async () => {
+  const order = await chain.order();
+  const unset = [
+    'toId',
+    'driverId',
+    'date',
+    'slot',
+    'stopSeq',
+    'partial',
+    'lines',
+  ];
+  const delivery = await chain.plan({
+    ...Object.fromEntries(unset.map(field => [field, null])),
+    orderId: order.id,
+    pallets: [{ qrCode: null, lines: null }],
+  });
+  expect(delivery).toMatchObject({
+    date: order.deliveryDate,
+    slot: order.deliverySlot,
+    partial: false,
+    pallets: [{ qrCode: expect.stringMatching(/^OL:001:/), lines: null }],
+  });
+  expect(piecesOfLines(delivery)).toEqual([60, 32]);
+});

@@ -278,3 +278,12 @@ test('a draft holds 2,000 lines and refuses the next, naming the limit', async (
   }
   expect((await submit(buyer, full)).lines).toHaveLength(2_000);
 });
+
+test('a change of the wrong shape is told what a change holds', async () => {
+  const line = await setLine(server, pizza, 5);
+  const { body } = await buyer.send(api.editDraft, {
+    params: { channel: 'frozen' },
+    body: { changes: [line, { ...line, unit: 'box' }] },
+  });
+  expect(body.detail).toMatch(/^changes\.1: .*unit \(carton, pack, piece\)/);
+});

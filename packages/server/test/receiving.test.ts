@@ -32,7 +32,7 @@ describe('codes', () => {
         delivery.id,
       ]);
     }
-    for (const code of codes.notThatPallet.filter(Boolean)) {
+    for (const code of [...codes.notThatPallet, '\0', 'x'.repeat(3_000)]) {
       expect(refusalOf(await chain.lookUp(code))).toBe('404 unknown_code');
     }
   });
@@ -82,6 +82,31 @@ describe('codes', () => {
     expect(refusalOf(notesCode)).toBe('409 code_in_use');
     const second = await chain.plan({ orderId, pallets });
     expect((await chain.lookUp('WMS-100')).body.id).toBe(second.id);
+  });
+
+  test('a late pallet brings what it held, and not what the DC was out of', async () => {
+    const lines = [await setLine(chain.server, pizza, 2)];
+    const first = await chain.plan({ lines, pallets: [{ lines }] });
+    await chain.receive(first, { palletIds: [] });
+    const [{ qrCode, lines: held }] = first.pallets;
+    const late = await chain.plan({
+      orderId: first.orderId,
+      pallets: [{ qrCode }],
+    });
+    expect(piecesOfLines(late)).toEqual([24, 0]);
+    expect(late.pallets[0].lines).toEqual(held);
+  });
+
+  test('fresh codes do not ship an order a second time', async () => {
+    const lines = [await setLine(chain.server, pizza, 5)];
+    const { orderId } = await chain.plan({
+      pallets: [{ qrCode: 'WMS-201', lines }],
+    });
+    const again = await chain.tryPlan({
+      orderId,
+      pallets: [{ qrCode: 'WMS-202', lines }],
+    });
+    expect(refusalOf(again)).toBe('409 invalid_status');
   });
 
   test('a missing pallet that turns up comes as a new delivery under its old label', async () => {

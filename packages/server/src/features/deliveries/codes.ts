@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto';
 
 import {
+  type DeliveryPlan,
   isForAnotherOutlet,
   labelAlphabet,
   labelCodeLength,
@@ -42,12 +43,12 @@ export async function mintLabels(
 
 /** Refuses pallet codes that no scan at this outlet could tell apart or find. */
 export function checkPalletCodes(
-  pallets: readonly { qrCode?: string }[],
+  pallets: DeliveryPlan['pallets'],
   outletCode: string,
 ): void {
   const positions = new Map<string, number>();
   for (const [index, { qrCode }] of pallets.entries()) {
-    if (qrCode === undefined) continue;
+    if (!qrCode) continue;
     const refuse = (cause: string) =>
       new Refusal(
         'invalid_request',

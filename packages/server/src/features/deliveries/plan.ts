@@ -11,7 +11,7 @@ import { recordEvents } from '../events/events';
 import { insertLines, linesOf } from '../lines/lines';
 import { checkPalletCodes, claimCodes, mintLabels } from './codes';
 import { voidDeliveries } from './moves';
-import { shipmentOf } from './shipment';
+import { type SentPallet, shipmentOf } from './shipment';
 import { lockSource, settleSource, type Source } from './sources';
 
 /** The active drivers whom a caller may assign: for a manager, those of their own DC. */
@@ -46,6 +46,14 @@ async function openLinesOf(tx: Db, source: Source): Promise<OpenLine[]> {
   return openLines(await linesOf(tx, source.kind, source.id), rows);
 }
 
+function palletsSentFor(tx: Db, source: Source): Promise<SentPallet[]> {
+  return tx.query(
+    `select p.qr_code, p.lines from deliveries d join pallets p on p.delivery_id = d.id
+     where d.${source.column} = $1 and not d.voided order by d.created_at, d.number`,
+    [source.id],
+  );
+}
+
 /** The stop that the driver already makes at this outlet in this window, or else a new last one. */
 async function defaultStop(
   tx: Db,
@@ -75,7 +83,9 @@ export async function planDelivery(
     const state = source.status === 'draft' ? 'still a draft' : 'cancelled';
     throw new Refusal('invalid_status', `${source.number} is ${state}.`);
   }
-  const { driverId = null, date = source.date, slot = source.slot } = plan;
+  const driverId = plan.driverId ?? null;
+  const date = plan.date ?? source.date;
+  const slot = plan.slot ?? source.slot;
   if (driverId) await checkDriver(tx, caller, driverId);
   checkPalletCodes(plan.pallets, source.locationCode);
 
@@ -89,6 +99,7 @@ export async function planDelivery(
   const { lines, contents } = shipmentOf(
     plan,
     await openLinesOf(tx, source),
+    await palletsSentFor(tx, source),
     source.number,
   );
   const [qrCode, ...labels] = await mintLabels(

@@ -7,11 +7,15 @@ import {
   type Pallet,
   piecesByProduct,
   piecesOf,
+  readCode,
 } from '@outlet-link/domain';
 
 import { Refusal } from '../../http/refusal';
 
 type Contents = NonNullable<Pallet['lines']>;
+
+/** A pallet of an earlier delivery of the same order or transfer. */
+export type SentPallet = Pick<Pallet, 'qrCode' | 'lines'>;
 
 export interface Shipment {
   lines: DeliveryLine[];
@@ -23,6 +27,7 @@ export interface Shipment {
 export function shipmentOf(
   plan: Pick<DeliveryPlan, 'lines' | 'pallets'>,
   ordered: readonly OpenLine[],
+  sent: readonly SentPallet[],
   reference: string,
 ): Shipment {
   const byProduct = new Map(ordered.map(line => [line.productId, line]));
@@ -39,27 +44,41 @@ export function shipmentOf(
       return { productId, ...amount, pieces: piecesOf(amount, line) };
     });
 
-  const contents = plan.pallets.map(({ lines }) =>
-    lines
-      ? measure(lines).map(({ productId, pieces }) => ({ productId, pieces }))
-      : null,
+  // A pallet that went missing and turned up comes under the code it was sent with.
+  const sentByCode = new Map(
+    sent.map(each => [readCode(each.qrCode).key, each]),
   );
+  const earlier = plan.pallets.map(({ qrCode }) =>
+    qrCode ? sentByCode.get(readCode(qrCode).key) : undefined,
+  );
+  const contents = plan.pallets.map(({ lines }, index) => {
+    if (lines)
+      return measure(lines).map(({ productId, pieces }) => ({
+        productId,
+        pieces,
+      }));
+    return plan.lines ? null : (earlier[index]?.lines ?? null);
+  });
   const onPallets = piecesByProduct(contents.flatMap(each => each ?? []));
   const given = new Map(
     measure(plan.lines ?? []).map(line => [line.productId, line]),
   );
 
   const isAllShipped = ordered.every(line => line.outstanding === 0);
-  // A pallet that turns up late comes with its code, after everything was shipped.
-  if (!plan.lines && isAllShipped && !plan.pallets.some(each => each.qrCode)) {
+  if (!plan.lines && isAllShipped && !earlier.some(Boolean)) {
     throw new Refusal(
       'invalid_status',
       `All of ${reference} is already on a delivery. To ship more, give the quantities.`,
     );
   }
+  const onLatePallets = piecesByProduct(
+    contents.flatMap((each, index) => (earlier[index] && each) ?? []),
+  );
+  const hasOnlyLatePallets = earlier.length > 0 && earlier.every(Boolean);
   function byDefault({ productId, outstanding }: OpenLine) {
     if (plan.lines) return 0;
-    return isAllShipped ? (onPallets.get(productId) ?? 0) : outstanding;
+    const late = onLatePallets.get(productId) ?? 0;
+    return hasOnlyLatePallets ? late : late + outstanding;
   }
 
   const lines = ordered.flatMap(line => {
