@@ -47,7 +47,10 @@ async function uploadAll(
   uploadOne: (name: string) => Promise<Omit<PhotoFile, 'name'>>,
 ) {
   const progress = progressLine();
-  const waiting = files.values();
+  // A generator, so that one uploader's failure ends it for the others too.
+  const waiting = (function* () {
+    yield* files;
+  })();
   let done = 0;
   const uploader = async () => {
     for (const file of waiting) {

@@ -157,6 +157,16 @@ describe('a real chain', () => {
       /does not accept/,
     ],
     [['export', 'orders', '--from', 'May'], {}, /from/],
+    [
+      ['export', 'orders', '--from', '2027-02-01', '--to', '2027-01-01'],
+      {},
+      /is after/,
+    ],
+    [
+      ['serve'],
+      { DATABASE_URL: 'postgres://me:a#b/c@127.0.0.1/db' },
+      /Cannot use DATABASE_URL/,
+    ],
     [['export', 'prices'], {}, /Allowed choices/],
     [['import', 'products', 'absent.csv'], {}, /absent.csv: it does not exist/],
     [['import', 'photos', 'edit.csv'], {}, /not a folder/],
@@ -176,6 +186,16 @@ describe('a real chain', () => {
       ['import', 'products', 'huge.csv'],
       {},
       /At most 100 MB/,
+    );
+  });
+
+  test('and a damaged embedded database', async () => {
+    await mkdir(join(office.folder, 'damaged/database'), { recursive: true });
+    await write('damaged/database/PG_VERSION', 'junk');
+    await expectOneLineError(
+      ['serve'],
+      { DATA_DIR: 'damaged' },
+      /Cannot open the embedded database in .*damaged/,
     );
   });
 

@@ -21,8 +21,8 @@ export async function moveToPostgres({
   if (!existsSync(embeddedFolder(dataDir))) {
     throw new StartupError(`There is no embedded database in ${dataDir}`);
   }
-  const embedded = await openEmbedded(dataDir);
   const postgres = connectPostgres(databaseUrl);
+  const embedded = await openEmbedded(dataDir);
   try {
     await migrate(embedded);
     await migrate(postgres);

@@ -8,6 +8,7 @@ import writeExcelFile from 'write-excel-file/node';
 
 import { limits } from '@outlet-link/domain';
 
+import { xlsxSheets } from '../src/features/imports/tables/xlsx';
 import { startTestServer, type TestServer } from '../src/testing';
 import { exportRecords, fixture, importFile, rowsOf } from './importing';
 
@@ -28,6 +29,13 @@ const waysToSave: Record<string, (rows: string[][]) => unknown> = {
   'tabs, in UTF-16': rows => iconv.encode(separated(rows, '\t'), 'utf-16'),
   'UTF-16, big-endian': rows =>
     iconv.encode(separated(rows, ','), 'utf-16be', { addBOM: true }),
+  'UTF-16 with no byte-order mark': rows =>
+    iconv.encode(separated(rows, '\t'), 'utf-16le'),
+  'codes as formulas': rows =>
+    separated(
+      rows.map(cells => cells.map(cell => cell.replace(/^0\d+$/, '="$&"'))),
+      ',',
+    ),
   'UTF-8 with a byte-order mark': rows => `\ufeff${separated(rows, ',')}`,
   'Windows-1252': rows => iconv.encode(separated(rows, ';'), 'windows-1252'),
   'mixed line ends': rows =>
@@ -77,17 +85,18 @@ test('values may be typed as people say them', async () => {
   const products = `SKU,Line,Allowed units,Pieces per pack,Active,Barcode
 fv-1030,Fruit & Vegetable,"Pieces, Cartons",1.0,TRUE,
 GR-2001,GROCERY,pack / carton,5,Y,95212345674
-NF-5001,Non-Food,carton;pack;piece,６,1,`;
+NF-5001,Non-Food,carton pack and piece,６,1,`;
   expect(await importFile(server, 'products', products)).toMatchObject({
     unchanged: 3,
   });
   const schedules = `DC,Line,Cut-off time,Slot,Delivery days,Closed dates
-dc-n,Frozen,2:00 PM,am,,
+dc-n,Frozen,2:00 PM,am,Daily,
+DC-N,Eggs,1899-12-30 10:00:00,AM,,
 DC-N,Grocery,6 p.m.,pm,Monday - Friday,"Dec 27, 2027; 24.12.2027"
-DC-N,Non food,12:00 PM,PM,"Thu, Mon",
+DC-N,Non food,12:00 PM,PM,Thu & Mon,
 DC-N,Van Sales,17.00,AM,,`;
   expect(await importFile(server, 'schedules', schedules)).toMatchObject({
-    unchanged: 4,
+    unchanged: 5,
   });
 });
 
@@ -114,7 +123,44 @@ test('number, time and date cells are read as they show', async () => {
   ]);
 });
 
+test('a code made by a number format is read as it shows', async () => {
+  const file = await workbook([
+    ['sku', 'name', 'line', 'max_qty'],
+    [{ value: 5, format: '"GR-0"000' }, 'A', 'eggs', 9],
+    [{ value: 1234567, format: '000\\-000' }, 'B', 'eggs', 9],
+    ['C', 'C', 'eggs', { value: 2000, format: '#,##0 "pcs"' }],
+[{ value: 7, format: '[Blue]0000_)' }, 'D', 'eggs', { value: 6, format: '0 "pcs"' }],
+  ]);
+  const report = await importFile(server, 'products', file, true);
+  expect(report.errors).toEqual([]);
+  expect(report.changes.map(({ key }) => key)).toEqual([
+    'GR-0005',
+    '1234-567',
+    'C',
+    '0007',
+  ]);
+});
+
+test('values under no heading are reported once', async () => {
+  const csv = 'sku,,,max_qty\n000417,,x,50\n000418,,y,40';
+  expect((await importFile(server, 'products', csv, true)).warnings).toEqual([
+    'Row 2: Column 3 has no heading and is ignored',
+  ]);
+});
+
+test('bytes of another encoding in a UTF-8 file are refused, naming the row', async () => {
+  const file = Buffer.from('\xef\xbb\xbfsku,name\n000418,Cr\xe8me', 'latin1');
+  expect((await importFile(server, 'products', file)).errors).toEqual([
+    expect.stringMatching(/^Row 2, column name: .*lost in saving/),
+  ]);
+});
+
 test.each([
+  [
+    'products',
+    'sku,barcode\n000417,4.01E12',
+    /^Row 2, column barcode: .*spreadsheet has shortened/,
+  ],
   [
     'schedules',
     'dc,line,closed_dates\nDC-N,eggs,01/02/2027',
@@ -222,6 +268,15 @@ describe('limits', () => {
       status: 413,
       detail: expect.stringContaining('500,000 rows'),
     });
+  });
+
+  test("a workbook's rows are counted exactly, without its empty ones", async () => {
+    const rows = Array.from({ length: 4_000 }, (_, at) =>
+      at % 4 ? [`P-${at}`, at] : [{ value: null, backgroundColor: '#ff0000' }],
+    );
+    const [sheet] = await xlsxSheets(await workbook(rows));
+    expect(await sheet.hasMoreRowsThan(2_999)).toBe(true);
+    expect(await sheet.hasMoreRowsThan(3_000)).toBe(false);
   });
 
   test('more than 100 MB, before the body is sent', async () => {

@@ -154,6 +154,20 @@ describe('products', () => {
     );
   });
 
+  test('a barcode keeps the zeros that a number cell drops', async () => {
+    await load('products', 'sku,barcode\nFV-1030,0095212345674');
+    expect(
+      await load('products', 'sku,barcode\nFV-1030,95212345674'),
+    ).toMatchObject({ unchanged: 1 });
+  });
+
+  test('a SKU in another case is the same product, however it is stored', async () => {
+    await load('products', 'sku,name,line\nMix-1,A,frozen\nÖl-1,B,frozen');
+    expect(
+      await load('products', 'sku,name,line\nMIX-1,A,frozen\nöl-1,B,frozen'),
+    ).toMatchObject({ created: 0, unchanged: 2 });
+  });
+
   test('categories sort as they first appear, and go when their last product leaves', async () => {
     const file = (...rows: string[]) =>
       load('products', ['sku,name,line,category', ...rows].join('\n'));
@@ -179,6 +193,14 @@ describe('products', () => {
     ]);
     await file('NF-5001,W,non_food,Paper');
     expect(await categoryNames('non_food')).toEqual(['Baby', 'Paper']);
+    await file('C-2,B,non_food,Infants', 'C-1,A,non_food,Paper');
+    expect(await categoryNames('non_food')).toEqual(['Infants', 'Paper']);
+    await file('C-1,A,non_food,Tissues', 'C-2,B,non_food,Infants');
+    expect(await categoryNames('non_food')).toEqual([
+      'Infants',
+      'Paper',
+      'Tissues',
+    ]);
   });
 
   test("only changed products reach a phone's next sync", async () => {
@@ -267,6 +289,17 @@ describe('transfers', () => {
     });
     expect((await load('transfers', 'number,to\nT-2,V-01')).errors).toEqual([
       'Row 2, column number: T-2 is cancelled and cannot be changed',
+    ]);
+  });
+
+  test('a number in another case, or without its zeros, makes no second transfer', async () => {
+    const file = (number: string) =>
+      load('transfers', `${header}\n${number},001,002,000417,carton,1`);
+    await file('To-7');
+    expect(await file('TO-7')).toMatchObject({ created: 0, unchanged: 1 });
+    await file('0007');
+    expect((await file('7')).errors).toEqual([
+      expect.stringContaining('"7" looks like "0007"'),
     ]);
   });
 
@@ -394,6 +427,23 @@ describe('photos', () => {
     expect(await photosOf(pizza)).toEqual([red, green, blue]);
     await assign({ '000417.png': green });
     expect(await photosOf(pizza)).toEqual([green]);
+  });
+
+  test('a dry run finds a picture that is cut short', async () => {
+    const noise = { type: 'gaussian', mean: 128, sigma: 30 } as const;
+    const create = {
+      width: 200,
+      height: 200,
+      channels: 3,
+      background: 'grey',
+      noise,
+    } as const;
+    const whole = await sharp({ create }).jpeg().toBuffer();
+    const { body } = await server.backOffice.send(api.uploadProductPhoto, {
+      query: { dryRun: 'true' },
+      upload: whole.subarray(0, whole.length / 2),
+    });
+    expect(body.detail).toContain('damaged or cut short');
   });
 
   test('one wrong file keeps all from being assigned', async () => {

@@ -1,5 +1,6 @@
 import pg from 'pg';
 
+import { StartupError } from '../startupError';
 import {
   createDb,
   type Database,
@@ -100,7 +101,18 @@ async function inTransaction<Result>(
   return result;
 }
 
+function checkAddress(connectionString: string) {
+  try {
+    new pg.Client({ connectionString });
+  } catch (error) {
+    throw new StartupError(
+      `Cannot use DATABASE_URL (${(error as Error).message}). Signs such as # and / in its password must be percent-encoded`,
+    );
+  }
+}
+
 export function connectPostgres(connectionString: string): Database {
+  checkAddress(connectionString);
   const types = new pg.TypeOverrides();
   for (const [id, parse] of Object.entries(valueParsers)) {
     types.setTypeParser(Number(id), parse);

@@ -44,6 +44,9 @@ const exportTable = route(api.exportTable, {
         `Only documents can be exported by date, not ${kind}.`,
       );
     }
+    if (from && to && from > to) {
+      throw new Refusal('invalid_request', `From ${from} is after to ${to}.`);
+    }
     const { keys } = only(
       await db.query<{ keys: string[] | null }>(
         sheet.keys,

@@ -15,7 +15,11 @@ const twoDigits = (value: number | string) => String(value).padStart(2, '0');
 export const timeOfDay: CellReader<string> = text => {
   const [, hours, minutes, seconds = '', half] =
     /^(\d{1,2})(?:[:.h](\d\d)(?::00|(:[0-5]\d))?)? ?(?:([ap])\.?m\.?)?$/.exec(
-      text.normalize('NFKC').toLowerCase(),
+      // A cell that shows only a time may hold a day as well.
+      text
+        .normalize('NFKC')
+        .replace(/^\d{4}-\d\d-\d\d /, '')
+        .toLowerCase(),
     ) ?? [];
   const hour = Number(hours);
   const isTime = half ? hour >= 1 && hour <= 12 : minutes && hour <= 23;
@@ -78,7 +82,7 @@ const weekday = keyword(weekdays, {
 
 /** A day, or a run of days such as Mon-Fri. */
 const dayOrRun: CellReader<Weekday[]> = text => {
-  const [from = '', to = from, ...rest] = text.split(/[-–]| to /);
+  const [from = '', to = from, ...rest] = text.split('-');
   const [first, last] = [weekday(from), weekday(to)];
   if (first instanceof Fault) return first;
   if (last instanceof Fault) return last;
@@ -87,6 +91,12 @@ const dayOrRun: CellReader<Weekday[]> = text => {
   return week.slice(0, week.indexOf(last) + 1);
 };
 
-export const weekdayList = andThen(listOf(dayOrRun), days =>
+const daysAndRuns = andThen(listOf(dayOrRun), days =>
   weekdays.filter(day => days.includes(day)),
 );
+
+/** An empty list is every day. */
+export const weekdayList: CellReader<Weekday[]> = text =>
+  /^(daily|every ?day|all)$/i.test(text)
+    ? []
+    : daysAndRuns(text.replace(/ ?[-–] ?| to /gi, '-'));

@@ -33,6 +33,12 @@ export const paragraph =
     if (spreadsheetError.test(text)) {
       return faultIn(text, 'is a formula that has no result');
     }
+    if (text.includes('\ufffd')) {
+      return faultIn(
+        text,
+        'has a character that was lost in saving. Type it again',
+      );
+    }
     return controlCharacter.test(text) || !isStorable(text)
       ? faultIn(text, 'holds a control character')
       : text;
@@ -48,7 +54,7 @@ export function label(maxLength: number): CellReader<string> {
 export function code(maxLength: number): CellReader<string> {
   const read = label(maxLength);
   return text =>
-    /^\d([.,]\d+)?e\+\d+$/i.test(text)
+    /^\d([.,]\d+e\+?|e\+)\d+$/i.test(text)
       ? faultIn(
           text,
           'is a long number that a spreadsheet has shortened. Format the column as text and enter it again',
@@ -110,7 +116,7 @@ export const yesOrNo: CellReader<boolean> = text => {
 export const listOf =
   <Value>(
     read: CellReader<Value | Value[]>,
-    separator = /[|,;/\n]/,
+    separator = /\band\b|[|,;/&\s]/i,
   ): CellReader<Value[]> =>
   text => {
     const values = new Set<Value>();

@@ -25,11 +25,11 @@ export interface Merge<Row> {
   changed(entries: Entry<Row>[]): Entry<Row>[];
 }
 
-const withoutZeros = (key: string) => key.replace(/^0+(?=\d+$)/, '');
+export const withoutZeros = (key: string) => key.replace(/^0+(?=\d+$)/, '');
 
 export const lostZeros = (typed: string, stored: string): Fault =>
   new Fault(
-    `${quoted(typed)} looks like ${quoted(stored)} with its leading zeros lost. Format the column as text and put them back`,
+    `${quoted(typed)} looks like ${quoted(stored)} with its leading zeros lost. Put them back (a spreadsheet keeps them in a text column)`,
   );
 
 /** Finds things by a key typed in any case, and knows a key that a spreadsheet took for a number. */

@@ -5,9 +5,9 @@ import {
   units,
 } from '@outlet-link/domain';
 
-import type { Db } from '../../db/database';
+import { type Db, only } from '../../db/database';
 import { code, type Fault, faultIn, keyword } from './cells';
-import { keyIndex, lostZeros } from './merge';
+import { keyIndex, lostZeros, withoutZeros } from './merge';
 
 export const lineNames = {
   fruit_veg: ['fruit vegetable', 'fruit vegetables', 'fruits vegetables'],
@@ -57,18 +57,31 @@ export function placeFinder(places: readonly Place[]): PlaceFinder {
   };
 }
 
-/** Gives the ways in which SKUs may be stored: in another case, or with zeros that a spreadsheet dropped. */
-export async function skuSpellings(
+/**
+ * Gives the ways in which typed keys may be stored: in another case, or with
+ * zeros that a spreadsheet dropped. Most stored keys have neither small letters
+ * nor a leading zero, so only the others are read.
+ */
+export async function storedSpellings(
   db: Db,
-): Promise<(skus: string[]) => string[]> {
-  const padded = await db.query<{ length: number }>(
-    `select distinct length(sku) from products where sku like '0%'`,
+  table: string,
+  column: string,
+): Promise<(keys: string[]) => string[]> {
+  const { keys: unusual } = only(
+    await db.query<{ keys: string[] | null }>(
+      `select json_agg(${column}) as keys from ${table} where ${column} ~ '^0|[^ -Z]'`,
+    ),
   );
-  const spellingsOf = (sku: string) =>
-    /^\d+$/.test(sku)
-      ? [sku, ...padded.map(({ length }) => sku.padStart(length, '0'))]
-      : [sku, sku.toUpperCase(), sku.toLowerCase()];
-  return skus => [...new Set(skus.flatMap(spellingsOf))];
+  const plain = (key: string) => withoutZeros(key.toUpperCase());
+  const spellings = new Map<string, string[]>();
+  for (const key of unusual ?? []) {
+    spellings.set(plain(key), [key, ...(spellings.get(plain(key)) ?? [])]);
+  }
+  const waysOf = (key: string) => [
+    key.toUpperCase(),
+    ...(spellings.get(plain(key)) ?? []),
+  ];
+  return keys => [...new Set(keys.flatMap(waysOf))];
 }
 
 /** Looks up a batch of SKUs. `columns` must include `sku`. */
@@ -76,7 +89,7 @@ export async function productFinder<Product extends { sku: string }>(
   db: Db,
   columns: string,
 ): Promise<(skus: string[]) => Promise<(sku: string) => Product | Fault>> {
-  const spellings = await skuSpellings(db);
+  const spellings = await storedSpellings(db, 'products', 'sku');
   return async skus => {
     const products = await db.query<Product>(
       `select ${columns} from products where sku = any($1)`,

@@ -1,8 +1,8 @@
 import { type CellReader, Fault, quoted } from './cells';
 import type { Job } from './job';
 import { headingOf } from './tables/cellText';
-import type { SheetRow } from './tables/csv';
 import { type ColumnFinder, looseName } from './tables/header';
+import type { SheetRow } from './tables/sheet';
 import { openTable, tidy } from './tables/table';
 import { UnreadableFile } from './tables/unreadable';
 
@@ -85,6 +85,11 @@ export async function readRows<Row>(
   const table = await openTable(job.file, finderOf(layout));
   const places = placesIn(table.header, layout, job);
   const width = table.header.cells.findLastIndex(tidy) + 1;
+  const nameless = new Set(
+    table.header.cells
+      .slice(0, width)
+      .flatMap((heading, place) => (tidy(heading) ? [] : place)),
+  );
   if (table.sheetName) {
     findings.warn({
       message: `Only the sheet ${quoted(table.sheetName)} is read`,
@@ -109,9 +114,14 @@ export async function readRows<Row>(
   function readRow({ number: row, cells }: SheetRow): FileRow<Row> {
     const values: Partial<Row> = {};
     if (cells.findLastIndex(tidy) >= width) {
-      const message = `has more values than the header has names. A value that holds the separator needs quotation marks`;
+      const message = `has more values than the header has names. Give the column a heading or, in a CSV file, quote a value that holds the separator`;
       findings.refuse({ row, message });
       return { number: row, values };
+    }
+    for (const [place, cell] of nameless.size > 0 ? cells.entries() : []) {
+      if (!tidy(cell) || !nameless.delete(place)) continue;
+      const message = `Column ${place + 1} has no heading and is ignored`;
+      findings.warn({ row, message });
     }
     for (const [field, place] of places) {
       const value = valueOf(cells, place, layout.columns[field]);

@@ -63,13 +63,14 @@ async function writeWhole(file: string, bytes: Buffer) {
   }
 }
 
-/** The path that `savePhoto` would give, after the same checks but for decoding. Writes nothing. */
+/** The path that `savePhoto` would give, after the same checks. Writes nothing. */
 export async function previewPhoto(
   bytes: Buffer,
   owner: PhotoOwner,
 ): Promise<string> {
-  const { extension } = await readPicture(bytes);
-  return photoPathOf(nameFor(bytes, owner, extension));
+  const picture = await readPicture(bytes);
+  await picture.encode();
+  return photoPathOf(nameFor(bytes, owner, picture.extension));
 }
 
 /** Checks and cleans a picture, and gives its path once it and its thumbnail would survive a power cut. */

@@ -31,17 +31,21 @@ export interface CategoryTree {
   removeEmptied(tx: Db): Promise<void>;
 }
 
-/** A file that names only some of the siblings says nothing about where they stand among the rest. */
-function sorted({ all, named }: Siblings) {
-  return named.size === all.size ? [...named] : [...all.values()];
-}
-
 export async function categoryTree(
   job: Job,
   sortsAnew: boolean,
 ): Promise<CategoryTree> {
   const groups = new Map<string, Siblings>();
   const left = new Set<string>();
+  /** By category, those of its sub-categories included. */
+  const productCounts = new Map<string, number>();
+  const parentIds = new Map<string, string | null>();
+
+  function countProducts(id: string | null | undefined, change: number) {
+    if (!id) return;
+    productCounts.set(id, (productCounts.get(id) ?? 0) + change);
+    countProducts(parentIds.get(id), change);
+  }
 
   function siblingsUnder(parent: string) {
     const siblings = groups.get(parent) ?? {
@@ -60,7 +64,12 @@ export async function categoryTree(
     const siblings = siblingsUnder(category.parentId ?? category.dcLine);
     siblings.all.set(category.name.toLowerCase(), category);
     siblings.storedCount = siblings.all.size;
+    parentIds.set(category.id, category.parentId);
   }
+  const counts = await job.db.query<{ id: string; count: number }>(
+    'select category_id as id, count(*) from products group by category_id',
+  );
+  for (const { id, count } of counts) countProducts(id, count);
 
   function find(dcLine: DcLine, parentId: string | null, name: string) {
     const { all, named } = siblingsUnder(parentId ?? dcLine);
@@ -71,6 +80,14 @@ export async function categoryTree(
     all.set(key, category);
     named.add(category);
     return category;
+  }
+
+  /** A file that names only some of the siblings in use says nothing about where they stand among the rest. */
+  function sorted({ all, named }: Siblings) {
+    const others = [...all.values()].filter(category => !named.has(category));
+    return others.some(({ id }) => productCounts.get(id))
+      ? [...all.values()]
+      : [...named, ...others];
   }
 
   function changesOf(siblings: Siblings) {
@@ -92,7 +109,10 @@ export async function categoryTree(
       row.subCategory = sub.name;
       return sub.id;
     },
-    leave: categoryId => left.add(categoryId),
+    leave(categoryId) {
+      left.add(categoryId);
+      countProducts(categoryId, -1);
+    },
     finish() {
       const quiet = { ...job, progress() {} };
       const writes = upserts(quiet, 'categories', ['id'], is => is === 'sort');

@@ -17,8 +17,8 @@ import {
   yesOrNo,
 } from '../cells';
 import type { Planner } from '../job';
-import { type Entry, mergeRows } from '../merge';
-import { lineCell, skuCell, skuSpellings, unitCell } from '../references';
+import { type Entry, mergeRows, withoutZeros } from '../merge';
+import { lineCell, skuCell, storedSpellings, unitCell } from '../references';
 import type { Layout } from '../rows';
 import { headingOf } from '../tables/cellText';
 import { upserts } from '../writes';
@@ -34,6 +34,13 @@ function withLeadingZeros(barcode: string) {
   return wasNumber && hasValidCheckDigit(barcode)
     ? barcode.padStart(barcode.length === 7 ? 8 : 12, '0')
     : barcode;
+}
+
+/** A number cell cannot tell how many zeros the stored barcode starts with. */
+function keepBarcodeZeros({ row, stored }: Entry<Row>) {
+  const [typed, kept] = [row.barcode ?? '', stored?.barcode ?? ''];
+  if (typed.length >= kept.length) return;
+  if (withoutZeros(typed) === withoutZeros(kept)) row.barcode = kept;
 }
 
 const packSize = { read: wholeNumber(1, limits.packSize), initial: 1 };
@@ -79,7 +86,7 @@ const layout: Layout<Row> = {
 };
 
 export const planProducts: Planner = async job => {
-  const spellings = await skuSpellings(job.db);
+  const spellings = await storedSpellings(job.db, 'products', 'sku');
   const merge = await mergeRows(job, layout, rows =>
     job.db.query<StoredRow>(`${productRows} where p.sku = any($1)`, [
       spellings(rows.map(row => row.sku ?? '')),
@@ -93,13 +100,14 @@ export const planProducts: Planner = async job => {
   );
 
   function check(entry: Entry<Row>) {
+    keepBarcodeZeros(entry);
     const { minQty, maxQty, barcode } = entry.row;
     if (minQty > maxQty) {
       merge.refuse(entry, 'minQty', `${minQty} is more than max_qty ${maxQty}`);
     }
-    const isGtin =
-      given.includes('barcode') && /^\d{8,14}$/.test(barcode ?? '');
-    if (barcode && isGtin && !hasValidCheckDigit(barcode)) {
+    const digits = barcode?.replace(/[ -]/g, '') ?? '';
+    const isGtin = given.includes('barcode') && /^\d{8,14}$/.test(digits);
+    if (barcode && isGtin && !hasValidCheckDigit(digits)) {
       job.findings.warn({
         row: entry.number,
         column: 'barcode',

@@ -11,8 +11,8 @@ import {
 import type { Db } from '../../../db/database';
 import { recordEvents, type StatusChange } from '../../events/events';
 import { type Job, type Planner, StoredDataChanged } from '../job';
-import { keyIndex } from '../merge';
-import { type Place, storedPlaces } from '../references';
+import { keyIndex, lostZeros } from '../merge';
+import { type Place, storedPlaces, storedSpellings } from '../references';
 import { inBatches, upserts } from '../writes';
 import { type ListedTransfer, listedTransfers } from './transferFile';
 
@@ -42,7 +42,7 @@ const storedTransfers = (db: Db, numbers: string[]) =>
        (select json_agg(json_build_object('sku', sku, 'unit', unit, 'qty', qty) order by position)
         from transfer_lines join products p on p.id = product_id where transfer_id = t.id) as lines
      from transfers t where number = any($1)`,
-    [numbers.flatMap(number => [number, number.toUpperCase()])],
+    [numbers],
   );
 
 const linesText = (lines: Line[]) =>
@@ -159,16 +159,24 @@ export const planTransfers: Planner = async job => {
   const events: StatusChange[] = [];
 
   const sound = (await listedTransfers(job)).filter(each => !each.hasFaults);
+  const inFile = new Set(sound.map(({ number }) => number));
+  const spellings = await storedSpellings(job.db, 'transfers', 'number');
   for (const batch of inBatches(sound, 200)) {
-    const { find } = keyIndex(
+    const { find, withZeros } = keyIndex(
       await storedTransfers(
         job.db,
-        batch.map(({ number }) => number),
+        spellings(batch.map(({ number }) => number)),
       ),
       ({ number }) => number,
     );
     const changes = batch.flatMap(listed => {
       const stored = find(listed.number);
+      const padded = !stored && withZeros(listed.number);
+      if (padded && !inFile.has(padded)) {
+        const fault = lostZeros(listed.number, padded);
+        job.findings.refuse({ row: listed.row, column: 'number', ...fault });
+        return [];
+      }
       const change = review(job, places, listed, stored);
       const { id = randomUUID(), number = listed.number } = stored ?? {};
       return change ? { ...change, id, number, stored } : [];

@@ -6,41 +6,26 @@ import Papa from 'papaparse';
 import { formatCount } from '@outlet-link/domain';
 
 import { type ColumnFinder, headerSearchRows, likeliestHeader } from './header';
+import { filledRows, type Sheet, type SheetRow } from './sheet';
 import { UnreadableFile } from './unreadable';
 
-export interface SheetRow {
-  /** As a spreadsheet numbers it, from 1. */
-  number: number;
-  cells: string[];
-}
-
-const chunkBytes = 128 * 1024;
 const longestRow = 500_000;
 
 /** With a space first, so that a quoted value after `, ` is seen as quoted. */
 const separators = [', ', '; ', ',', ';', '\t'];
 
+/** A CSV file does not name its encoding, but these three cannot be taken for each other. */
 function encodingOf(file: Buffer) {
-  const start = file.subarray(0, 3).toString('hex');
-  if (/^(fffe|feff)/.test(start)) return 'utf-16';
-  if (isUtf8(file)) return 'utf-8';
-  if (start !== 'efbbbf') return 'windows-1252';
-  throw new UnreadableFile(
-    'The file mixes UTF-8 with another encoding. Save it again as CSV UTF-8',
-  );
+  const start = file.toString('latin1', 0, 3);
+  if (/^(\xff\xfe|\xfe\xff|.?\0)/s.test(start)) return 'utf-16';
+  return start === '\xef\xbb\xbf' || isUtf8(file) ? 'utf-8' : 'windows-1252';
 }
 
-/** The file's text in pieces, with every kind of line end as `\n`. */
-function* textOf(file: Buffer): Generator<string> {
-  const decoder = iconv.getDecoder(encodingOf(file));
-  let endedInReturn = false;
-  for (let at = 0; at < file.length; at += chunkBytes) {
-    const text = decoder.write(file.subarray(at, at + chunkBytes));
-    const rest = endedInReturn ? text.replace(/^\n/, '') : text;
-    endedInReturn = text.endsWith('\r');
-    yield rest.replace(/\r\n?/g, '\n');
+/** With every kind of line end as `\n`. No piece ends between `\r` and `\n`. */
+function* piecesOf(text: string): Generator<string> {
+  for (const [piece] of text.matchAll(/.{1,131072}\n?/gs)) {
+    yield piece.replace(/\r\n?/g, '\n');
   }
-  yield decoder.end() ?? '';
 }
 
 /** A title line or a text full of commas misleads a count of separators, so the header decides. */
@@ -66,11 +51,8 @@ const brokenQuotes = (row: number) =>
     `Row ${row} has a quotation mark that is not closed. Inside a quoted value, write " as ""`,
   );
 
-export function* csvRows(
-  file: Buffer,
-  columnOf: ColumnFinder,
-): Generator<SheetRow[]> {
-  const [start = ''] = textOf(file);
+function* csvRows(text: string, columnOf: ColumnFinder): Generator<SheetRow[]> {
+  const [start = ''] = piecesOf(text);
   const parser = new Papa.Parser({
     delimiter: separatorOf(start, columnOf),
     newline: '\n',
@@ -91,8 +73,8 @@ export function* csvRows(
     return data.map(cells => ({ number: ++rowsRead, cells }));
   }
 
-  for (const text of textOf(file)) {
-    unparsed += text;
+  for (const piece of piecesOf(text)) {
+    unparsed += piece;
     yield parse(true);
     if (unparsed.length > longestRow) {
       throw new UnreadableFile(
@@ -101,4 +83,19 @@ export function* csvRows(
     }
   }
   yield parse(false);
+}
+
+export function csvSheet(file: Buffer, columnOf: ColumnFinder): Sheet {
+  const text = iconv.decode(file, encodingOf(file));
+  return {
+    rows: () => csvRows(text, columnOf),
+    async hasMoreRowsThan(most) {
+      if (text.split(/\r\n?|\n/, most + 1).length <= most) return false;
+      let count = 0;
+      for await (const rows of filledRows(this)) {
+        if ((count += rows.length) > most) return true;
+      }
+      return false;
+    },
+  };
 }

@@ -1,12 +1,13 @@
 import { setImmediate as otherRequests } from 'node:timers/promises';
 
-import { formatCount, importSizeRefusal, limits } from '@outlet-link/domain';
+import { importSizeRefusal, limits } from '@outlet-link/domain';
 
-import { csvRows, type SheetRow } from './csv';
+import { csvSheet } from './csv';
 import { withoutGuard } from './formulaGuard';
 import { type ColumnFinder, headerSearchRows, likeliestHeader } from './header';
-import { FileTooLarge, UnreadableFile } from './unreadable';
-import { type Sheet, xlsxSheets } from './xlsx';
+import { filledRows, type Sheet, type SheetRow } from './sheet';
+import { FileTooLarge, tooManyRows, UnreadableFile } from './unreadable';
+import { xlsxSheets } from './xlsx';
 
 export interface Table {
   /** The sheet that was read, of a workbook that has several. */
@@ -18,16 +19,6 @@ export interface Table {
 
 const batchRows = 1_000;
 
-/** Empty rows do not count towards the limit, but no spreadsheet has more rows than this. */
-const longestSheet = 2 ** 20;
-
-const tooManyRows = () =>
-  new FileTooLarge(
-    `At most ${formatCount(limits.importRows)} rows an import. Split the file`,
-  );
-
-const isFilled = ({ cells }: SheetRow) => cells.some(cell => cell.trim());
-
 /** A cell's text without what does not show: outer spaces, the kind of space, how accents are composed. */
 export function tidy(cell: string): string {
   const plain = /[^ -~]/.test(cell)
@@ -36,7 +27,8 @@ export function tidy(cell: string): string {
         .replace(/[\u00a0\u202f]/g, ' ')
         .replace(/[\u200b\ufeff]/g, '')
     : cell;
-  return withoutGuard(plain.trim());
+  // Some programs write ="000417" to make a spreadsheet keep the zeros.
+  return withoutGuard(plain.trim().replace(/^="(\d+)"$/, '$1'));
 }
 
 async function sheetsOf(
@@ -50,15 +42,7 @@ async function sheetsOf(
       'This is an old .xls workbook, or one with a password. Save it as xlsx without one, or as CSV',
     );
   }
-  return [{ rows: () => csvRows(file, columnOf) }];
-}
-
-async function* filledRows(sheet: Sheet) {
-  for await (const rows of sheet.rows()) {
-    if ((rows.at(-1)?.number ?? 0) > longestSheet) throw tooManyRows();
-    yield rows.filter(isFilled);
-    await otherRequests();
-  }
+  return [csvSheet(file, columnOf)];
 }
 
 async function headerOf(sheet: Sheet, columnOf: ColumnFinder) {
@@ -71,16 +55,14 @@ async function headerOf(sheet: Sheet, columnOf: ColumnFinder) {
     top.map(row => row.cells),
     columnOf,
   );
-  return { sheet, header: top[index], known };
+  return { sheet, header: top[index], rowsToHeader: index + 1, known };
 }
 
 async function* rowsBelow(header: SheetRow, sheet: Sheet) {
   let waiting: SheetRow[] = [];
-  let count = 0;
   for await (const rows of filledRows(sheet)) {
     for (const row of rows) {
       if (row.number <= header.number) continue;
-      if (++count > limits.importRows) throw tooManyRows();
       if (waiting.push(row) < batchRows) continue;
       yield waiting;
       waiting = [];
@@ -113,25 +95,13 @@ export async function openTable(
     .filter(({ header }) => header)
     .toSorted((a, b) => b.known - a.known);
   if (!best?.header) throw new UnreadableFile('The file is empty');
-  const { sheet, header } = best;
-  const table = {
+  const { sheet, header, rowsToHeader } = best;
+  if (await sheet.hasMoreRowsThan(rowsToHeader + limits.importRows)) {
+    throw tooManyRows();
+  }
+  return {
     sheetName: candidates.length > 1 ? sheet.name : undefined,
     header,
     rows: () => rowsBelow(header, sheet),
   };
-  // Counting lines is far quicker than checking rows, so a file that may be too long is counted first.
-  if (!sheet.name && hasMoreLinesThan(limits.importRows + 1, file)) {
-    const batches = table.rows();
-    while (!(await batches.next()).done);
-  }
-  return table;
-}
-
-function hasMoreLinesThan(most: number, file: Buffer) {
-  let end = -1;
-  for (let line = 0; line < most; line++) {
-    end = file.indexOf(0x0a, end + 1);
-    if (end < 0) return false;
-  }
-  return end < file.length - 1;
 }

@@ -1,6 +1,6 @@
 import { posix } from 'node:path';
 
-import type { SheetRow } from './csv';
+import type { Sheet, SheetRow } from './sheet';
 import { UnreadableFile } from './unreadable';
 import {
   isBuiltInDateFormat,
@@ -13,13 +13,6 @@ import { openParts, type Parts, withoutPrefix } from './xlsxParts';
 
 // Ready-made readers hold the whole sheet in memory, drop the zeros of a
 // cell formatted as 000417 and read #N/A as empty, so this one streams the XML.
-
-export interface Sheet {
-  name?: string;
-  /** Whole once the rows have been read: each range, such as D5:D9, that is merged over rows, by its first row. */
-  mergedDown?: Map<number, string>;
-  rows(): Iterable<SheetRow[]> | AsyncIterable<SheetRow[]>;
-}
 
 interface Workbook {
   parts: Parts;
@@ -156,13 +149,31 @@ async function* sheetRows(
       finished = [];
     }
   } catch (error) {
-    throw damaged(error);
+    damaged(error);
   }
 }
 
-function damaged(error: unknown) {
-  if (error instanceof UnreadableFile) return error;
-  return new UnreadableFile(
+/** Searches the XML for rows with a value, since parsing it takes ten times as long. */
+async function hasMoreRowsThan(most: number, xml: AsyncIterable<string>) {
+  let count = 0;
+  let isFilled = false;
+  let seam = '';
+  for await (const piece of xml) {
+    const rows = (seam + piece).split(/<\/(?:\w+:)?row>/);
+    for (const [at, row] of rows.entries()) {
+      isFilled ||= /[^>]<\/(\w+:)?[vt]>/.test(row);
+      // The last goes on in the next piece, perhaps from the middle of a tag.
+      if (at === rows.length - 1) seam = row.slice(-40);
+      else if (isFilled && ++count > most) return true;
+      else isFilled = false;
+    }
+  }
+  return false;
+}
+
+function damaged(error: unknown): never {
+  if (error instanceof UnreadableFile) throw error;
+  throw new UnreadableFile(
     `The file is not an xlsx workbook, or is damaged (${(error as Error).message}). Save it again as xlsx or CSV`,
   );
 }
@@ -207,6 +218,8 @@ async function readSheets(file: Buffer): Promise<Sheet[]> {
         name: attributes.name,
         mergedDown,
         rows: () => sheetRows(workbook, link.path, mergedDown),
+        hasMoreRowsThan: most =>
+          hasMoreRowsThan(most, parts.text(link.path)).catch(damaged),
       });
     },
   });
@@ -215,4 +228,4 @@ async function readSheets(file: Buffer): Promise<Sheet[]> {
 
 /** The workbook's visible sheets. */
 export const xlsxSheets = (file: Buffer): Promise<Sheet[]> =>
-  readSheets(file).catch(error => Promise.reject(damaged(error)));
+  readSheets(file).catch(damaged);

@@ -5,12 +5,33 @@ const exactDigits = 15;
 export const isBuiltInDateFormat = (id: number): boolean =>
   (id >= 14 && id <= 22) || (id >= 27 && id <= 36) || (id >= 45 && id <= 58);
 
-export type NumberStyle = 'date' | { digits: number };
+/** A mask is the text around each digit of a code's format: `"GR-"000` is `['GR-', '', '', '']`. */
+export type NumberStyle = 'date' | { mask?: string[] };
 
 export function styleOf(formatCode: string): NumberStyle {
-  const symbols = formatCode.replace(/"[^"]*"|\[[^\]]*\]|[\\_*]./g, '');
+  // Colours, conditions and padding are not part of the text.
+  const parts = (formatCode.match(/"[^"]*"|\[[^\]]*\]|[\\_*]?./g) ?? []).filter(
+    part => !/^[[_*]/.test(part),
+  );
+  const symbols = parts.filter(part => !/^["\\ -]/.test(part)).join('');
   if (/[dmyh]/i.test(symbols)) return 'date';
-  return { digits: /^0+$/.test(symbols) ? symbols.length : 0 };
+  // One zero with text after it is an amount, as in 0 "pcs".
+  const isCode = symbols === '0' ? parts.at(-1) === '0' : /^0+$/.test(symbols);
+  if (!isCode) return {};
+  const mask = [''];
+  for (const part of parts) {
+    if (part === '0') mask.push('');
+    else mask.push(mask.pop() + part.replace(/^["\\]|"$/g, ''));
+  }
+  return { mask };
+}
+
+/** Digits that the mask has no room for go before its first. */
+function masked(value: number, [prefix, ...afterDigits]: string[]) {
+  const digits = String(value).padStart(afterDigits.length, '0');
+  const extra = digits.length - afterDigits.length;
+  const rest = afterDigits.map((text, at) => digits[extra + at] + text);
+  return prefix + digits.slice(0, extra) + rest.join('');
 }
 
 /** A day, a time of day, or both. */
@@ -40,7 +61,7 @@ export function numberText(
   // Beyond this a spreadsheet has dropped digits, which must not pass for a code.
   if (value >= 10 ** exactDigits) return value.toExponential().toUpperCase();
   const rounded = Number(value.toPrecision(exactDigits));
-  return Number.isInteger(rounded) && rounded >= 0
-    ? String(rounded).padStart(style?.digits ?? 0, '0')
+  return style?.mask && Number.isInteger(rounded) && rounded >= 0
+    ? masked(rounded, style.mask)
     : String(rounded);
 }

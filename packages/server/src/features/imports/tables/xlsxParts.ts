@@ -12,7 +12,9 @@ export interface XmlListener {
 }
 
 export interface Parts {
-  /** Reads one XML file of the workbook, pausing after each piece of it. */
+  /** One XML file of the workbook, in pieces. */
+  text(path: string): AsyncGenerator<string>;
+  /** Parses it, pausing after each piece. */
   stream(path: string, listener: XmlListener): AsyncGenerator<void>;
   read(path: string, listener: XmlListener): Promise<void>;
 }
@@ -35,9 +37,13 @@ export async function openParts(file: Buffer): Promise<Parts> {
     }
   }
 
-  async function* stream(path: string, listener: XmlListener) {
+  async function* textOf(path: string): AsyncGenerator<string> {
     const entry = entries.get(path);
     if (!entry) throw new Error(`${path} is missing`);
+    yield* (await zip.openReadStreamPromise(entry)).setEncoding('utf8');
+  }
+
+  async function* stream(path: string, listener: XmlListener) {
     const parser = new SaxesParser({ position: false, xmlns: false });
     let text = '';
     parser.on('opentag', tag => {
@@ -49,15 +55,15 @@ export async function openParts(file: Buffer): Promise<Parts> {
     parser.on('closetag', tag =>
       listener.close?.(withoutPrefix(tag.name), text),
     );
-    const decoder = new TextDecoder();
-    for await (const chunk of await zip.openReadStreamPromise(entry)) {
-      parser.write(decoder.decode(chunk, { stream: true }));
+    for await (const piece of textOf(path)) {
+      parser.write(piece);
       yield;
     }
     parser.close();
   }
 
   return {
+    text: textOf,
     stream,
     async read(path, listener) {
       const pieces = stream(path, listener);
