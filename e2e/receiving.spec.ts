@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { printedCode } from '@outlet-link/domain';
 
 import { readyOffline } from './support/browser';
-import { FakeCamera, printLabels } from './support/camera';
+import { barcodeOf, FakeCamera, printLabels } from './support/camera';
 import {
   onServer,
   palletsOf,
@@ -262,7 +262,10 @@ test('a faultless delivery of 14 pallets and 300 lines takes 14 scans and 3 taps
   expect(await signals.jsonValue()).toEqual(Array(14).fill('60'));
 });
 
-test('a handheld scanner sorts a mixed truck', async ({ server, phoneOf }) => {
+test('a handheld scanner sorts a mixed truck, and a barcode finds its line', async ({
+  server,
+  phoneOf,
+}) => {
   const plan = (email, pallets) => planDelivery(server, email, { pallets });
   const first = await plan(buyer, [{ qrCode: '395212340000042717' }, {}]);
   const second = await plan(buyer, palletsOf(2));
@@ -298,6 +301,15 @@ test('a handheld scanner sorts a mixed truck', async ({ server, phoneOf }) => {
     page.getByRole('heading', { name: second.number }),
   ).toBeVisible();
   await see(page, '1 of 2');
+
+  await tap(page, 'Check lines');
+  await tap(page, 'Search lines');
+  await tap(page, 'Scan a barcode');
+  await camera.pointAt(await barcodeOf('095212345674', 'upca'));
+  await see(page, /^Spaghetti.* is not on this delivery/);
+  await camera.pointAt(await barcodeOf('9521234000013', 'ean13'));
+  await expect(page.getByRole('textbox', { name: 'Short' })).toBeVisible();
+  await see(page, '000417');
 });
 
 test('two phones confirm one delivery: one receipt, and the second keeps its counts', async ({

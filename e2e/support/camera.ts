@@ -3,6 +3,7 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+import bwip from 'bwip-js';
 import sharp from 'sharp';
 
 import { api, type Delivery } from '@outlet-link/domain';
@@ -74,3 +75,6 @@ export async function printLabels(server: TestServer, { id }: Delivery) {
     pallet: (position: number) => pageOf(labels, position),
   };
 }
+
+export const barcodeOf = (text: string, bcid: 'ean13' | 'upca') =>
+  bwip.toBuffer({ bcid, text, scale: 4, padding: 20 });

@@ -41,6 +41,8 @@ interface ListProps<Data, Item> extends Pick<QueryFrameProps<Data>, 'query'> {
 }
 
 const keepScrollOffset = { disabled: true };
+/** Left alone, the list fills its first screen two rows at a time, and lays out after each. */
+const firstDraw = { initialDrawBatchSize: 12 };
 
 /** Inset cards of rows, of which only those in view are drawn. */
 export function GroupedList<Data, Item>({
@@ -143,6 +145,7 @@ export function GroupedList<Data, Item>({
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={keepScrollOffset}
+      overrideProps={firstDraw}
       refreshControl={refreshControl}
       onEndReached={query?.loadMore}
       onEndReachedThreshold={1}

@@ -10,7 +10,7 @@ import {
 import { isRefusal, NoAnswer } from '@/api/errors';
 import type { Transaction } from '@/db/database';
 
-import { type Arrival, arrivalOf } from './arrivals';
+import { type Arrival, arrivalOf, arrivals } from './arrivals';
 import type { Account } from './core/account';
 import { keepWritten } from './core/documents';
 import { askAs } from './core/replies';
@@ -78,23 +78,29 @@ function setFlag(current: Tally, flag: Flag, raised: boolean): void {
  * disk. An `unchecked` code is kept for `lookUpScan`.
  */
 export function recordScan(
-  { db, scope, profile }: Account,
-  known: readonly Arrival[],
+  account: Account,
+  onScreen: readonly Arrival[],
   { code, under }: Scan,
 ): Promise<Finding> {
+  const { db, scope, profile } = account;
   const read = readCode(code);
-  const judge = (current: Tally): Finding => {
+  const judge = async (tx: Transaction, current: Tally): Promise<Finding> => {
     if (isForAnotherOutlet(read, profile.location.code))
       return { kind: 'elsewhere' };
-    const holder = holderOf(known, read.key);
+    // The screen's list is quick but may lag. A count under way proves that this phone made no receipt since.
+    const listed = holderOf(onScreen, read.key);
+    const holder =
+      listed && current.scanned[listed.id]
+        ? listed
+        : holderOf((await arrivals.read(tx, account)).data ?? [], read.key);
     if (holder) return count(current, holder, read.key);
     return {
       kind: scannedCode.safeParse(code).success ? 'unchecked' : 'unknown',
     };
   };
   return db.write(tx =>
-    changeTally(tx, scope, current => {
-      const finding = judge(current);
+    changeTally(tx, scope, async current => {
+      const finding = await judge(tx, current);
       const kept = code.slice(0, limits.codeCharacters);
       const flag = { key: read.key, code: kept, under, finding };
       setFlag(current, flag, flagged.includes(finding.kind));

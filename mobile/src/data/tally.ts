@@ -61,11 +61,11 @@ export const tally: Source<Tally> = localSource(
 export async function changeTally<Result>(
   tx: Transaction,
   scope: string,
-  change: (current: Tally) => Result,
+  change: (current: Tally) => Result | Promise<Result>,
 ): Promise<Result> {
   const current = await readTally(tx, scope);
   const before = JSON.stringify(current);
-  const result = change(current);
+  const result = await change(current);
   if (JSON.stringify(current) !== before)
     await tallyForm.keep(tx, scope, current);
   return result;

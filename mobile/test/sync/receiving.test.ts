@@ -94,6 +94,7 @@ test('scans, undoing and counts made offline survive a restart and become one re
   await phone.restart();
 
   const id = randomUUID();
+  const listedBefore = await phone.read(arrivals);
   await Promise.all([
     confirm(phone, delivery, id),
     confirm(phone, delivery, id),
@@ -104,6 +105,13 @@ test('scans, undoing and counts made offline survive a restart and become one re
     kind: 'received',
     receiptId: id,
   });
+  // A screen's list may not have caught up with the receipt yet.
+  expect(
+    await recordScan(phone.account, listedBefore, {
+      code: codes[1],
+      under: null,
+    }),
+  ).toMatchObject({ kind: 'received' });
   expect((await phone.read(receiptDetail(id))).queued).toEqual({
     problem: null,
   });

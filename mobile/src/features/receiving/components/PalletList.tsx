@@ -146,7 +146,7 @@ export function PalletList(props: Props) {
       // The banner already tells of a lost signal, and the room is needed.
       query={{ ...query, staleNote: undefined }}
       above={head}
-      sections={sections}
+      sections={delivery => (canBeReceived(delivery) ? sections(delivery) : [])}
       keyOf={keyOf}
       renderItem={renderItem}
     />

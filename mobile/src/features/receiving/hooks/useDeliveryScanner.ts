@@ -1,8 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type Arrival, arrivals } from '@/data/arrivals';
-import { readNow } from '@/data/core/source';
+import type { Arrival } from '@/data/arrivals';
 import { useAccount, useOffline } from '@/data/hooks';
 import { lookUpScan, recordScan } from '@/data/scans';
 import type { Finding } from '@/data/tally';
@@ -24,7 +23,7 @@ const signals: Record<Finding['kind'], Verdict['signal']> = {
 
 /** The scanner of the back door, and the delivery that its scans have opened. */
 export function useDeliveryScanner(
-  known: readonly Arrival[] | undefined,
+  known: readonly Arrival[],
   start: Routes['ReceivingScan'],
 ) {
   const { t } = useTranslation();
@@ -77,8 +76,7 @@ export function useDeliveryScanner(
     async judge(code, tell) {
       const scan = { code, under: latestId.current };
       const serial = ++scans.current;
-      const held = known ?? (await readNow(account, arrivals)) ?? [];
-      let finding = await recordScan(account, held, scan);
+      let finding = await recordScan(account, known, scan);
       const asked = finding.kind === 'unchecked' && !offline;
       if (asked) {
         tell({ message: t('receiving.scan.checking') });

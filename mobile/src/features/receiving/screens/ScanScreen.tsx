@@ -17,10 +17,10 @@ export function ScanScreen({
   navigation,
 }: ScreenProps<'ReceivingScan'>) {
   const { t } = useTranslation();
-  const { data: known } = useData(arrivals);
+  const { data: known = [] } = useData(arrivals);
   const { data: counted } = useData(tally);
   const { scanner, openId, switchTo } = useDeliveryScanner(known, route.params);
-  const open = known?.find(({ id }) => id === openId);
+  const open = known.find(({ id }) => id === openId);
   const flags = counted?.flags.filter(({ under }) => under === openId) ?? [];
 
   return (
@@ -50,7 +50,7 @@ export function ScanScreen({
         <PalletList
           key={openId}
           deliveryId={openId}
-          known={known ?? []}
+          known={known}
           scanned={counted.scanned}
           flags={flags}
           onCount={scanner.submit}
