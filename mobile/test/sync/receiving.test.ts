@@ -24,9 +24,9 @@ import {
   palletsOf,
   planDelivery,
 } from '../../../e2e/support/deliveries';
-import { atOutlet, quietPhone, server, useServer } from './support/suite';
+import { atOutlet, quietPhone, server, withServer } from './support/suite';
 
-useServer();
+withServer();
 
 /** Syncs the phone, which otherwise polls only when in front. */
 async function poll(phone) {
