@@ -1,7 +1,7 @@
-import { existsSync } from 'node:fs';
+import { existsSync, writeFileSync } from 'node:fs';
 
 import { copyDatabase } from './db/copy';
-import { embeddedFolder, openEmbedded } from './db/embedded';
+import { embeddedFolder, movedMarker, openEmbedded } from './db/embedded';
 import { lockStartup, migrate } from './db/migrate';
 import { connectPostgres } from './db/postgres';
 import type { Settings } from './settings';
@@ -26,7 +26,7 @@ export async function moveToPostgres({
   try {
     await migrate(embedded);
     await migrate(postgres);
-    return await postgres.transaction(async to => {
+    const rows = await postgres.transaction(async to => {
       await lockStartup(to);
       if ((await to.query('select from locations limit 1')).length > 0) {
         throw new StartupError(
@@ -35,6 +35,8 @@ export async function moveToPostgres({
       }
       return embedded.transaction(from => copyDatabase(from, to));
     });
+    writeFileSync(movedMarker(dataDir), '');
+    return rows;
   } finally {
     await Promise.all([embedded.close(), postgres.close()]);
   }

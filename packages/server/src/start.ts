@@ -1,4 +1,4 @@
-import { mkdirSync } from 'node:fs';
+import { existsSync, mkdirSync } from 'node:fs';
 import type { AddressInfo } from 'node:net';
 
 import type { FastifyInstance } from 'fastify';
@@ -6,8 +6,8 @@ import type { FastifyInstance } from 'fastify';
 import { buildApp } from './app';
 import { storedBackOfficeKey } from './backOfficeKey';
 import type { Database } from './db/database';
-import { openEmbedded } from './db/embedded';
-import { DatabaseUnavailable, withoutQuery } from './db/errors';
+import { movedMarker, openEmbedded } from './db/embedded';
+import { DatabaseUnavailable, sqlFailure, withoutQuery } from './db/errors';
 import { lockStartup, migrate } from './db/migrate';
 import { connectPostgres } from './db/postgres';
 import { features } from './features';
@@ -33,7 +33,14 @@ export interface RunningServer {
 }
 
 function openDatabase({ databaseUrl, dataDir }: Settings) {
-  return databaseUrl ? connectPostgres(databaseUrl) : openEmbedded(dataDir);
+  if (databaseUrl) return connectPostgres(databaseUrl);
+  // Phones would send their orders to the old copy without noticing.
+  if (existsSync(movedMarker(dataDir))) {
+    throw new StartupError(
+      `This chain has moved to PostgreSQL. Set DATABASE_URL, or delete ${movedMarker(dataDir)} to serve the old copy`,
+    );
+  }
+  return openEmbedded(dataDir);
 }
 
 async function claimDatabase(services: Services, { seedDemo }: StartOptions) {
@@ -68,6 +75,12 @@ function explain(error: unknown, { host, port }: Settings) {
   if (error instanceof DatabaseUnavailable) {
     return new StartupError(
       `Cannot reach the database at DATABASE_URL: ${error.message}`,
+    );
+  }
+  const failure = sqlFailure(error);
+  if (failure) {
+    return new StartupError(
+      `The database refused the set-up: ${failure.message}`,
     );
   }
   const { code, syscall, path, message } = error as NodeJS.ErrnoException;

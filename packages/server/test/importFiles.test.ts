@@ -129,7 +129,12 @@ test('a code made by a number format is read as it shows', async () => {
     [{ value: 5, format: '"GR-0"000' }, 'A', 'eggs', 9],
     [{ value: 1234567, format: '000\\-000' }, 'B', 'eggs', 9],
     ['C', 'C', 'eggs', { value: 2000, format: '#,##0 "pcs"' }],
-[{ value: 7, format: '[Blue]0000_)' }, 'D', 'eggs', { value: 6, format: '0 "pcs"' }],
+    [
+      { value: 7, format: '[Blue]0000_)' },
+      'D',
+      'eggs',
+      { value: 6, format: '0 "pcs"' },
+    ],
   ]);
   const report = await importFile(server, 'products', file, true);
   expect(report.errors).toEqual([]);

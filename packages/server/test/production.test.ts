@@ -62,6 +62,28 @@ describe.runIf(process.env.TEST_DATABASE_URL)('on PostgreSQL', () => {
     );
   });
 
+  test('a database in another encoding, or one that the user may not write to, stops the start', async () => {
+    const admin = new pg.Client(postgres.url);
+    await admin.connect();
+    await admin.query(
+      `create database latin encoding 'LATIN1' template template0`,
+    );
+    await admin.query('create user guest');
+    await admin.end();
+    const startOn = (change: Partial<URL>) => {
+      const DATABASE_URL = Object.assign(new URL(postgres.url), change).href;
+      return startServer(
+        readSettings({ ...settings, DATABASE_URL, PORT: '0' }),
+      );
+    };
+    await expect(startOn({ pathname: 'latin' })).rejects.toThrow(
+      'encoded in LATIN1',
+    );
+    await expect(startOn({ username: 'guest' })).rejects.toThrow(
+      'refused the set-up: permission denied',
+    );
+  });
+
   test('processes share sign-ins, the key, catalogue changes and the throttle', async () => {
     await chain.orderAt(first);
     await renamePizza(chain.officeAt(second), 'Renamed elsewhere');
@@ -187,6 +209,9 @@ describe.runIf(process.env.TEST_DATABASE_URL)('on PostgreSQL', () => {
     await embedded.stop();
     expect(await move()).toBeGreaterThan(30);
     await expect(move()).rejects.toThrow('already holds a chain');
+    await expect(
+      startServer(readSettings({ DATA_DIR, PORT: '0' })),
+    ).rejects.toThrow('has moved to PostgreSQL');
 
     const moved = await deployment.serve(env);
     expect(await snapshotOf(moved)).toEqual(before);

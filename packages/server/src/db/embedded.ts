@@ -89,6 +89,10 @@ export async function tidyEmbedded(db: Database): Promise<void> {
 export const embeddedFolder = (dataDir: string): string =>
   join(dataDir, 'database');
 
+/** Is there once the embedded database has been copied to PostgreSQL. */
+export const movedMarker = (dataDir: string): string =>
+  join(dataDir, 'moved-to-postgres');
+
 export async function openEmbedded(dataDir: string): Promise<Database> {
   const lock = lockFolder(dataDir);
   const folder = embeddedFolder(dataDir);

@@ -3,7 +3,7 @@ import { fileURLToPath } from 'node:url';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
 
 import { StartupError } from '../startupError';
-import type { Db } from './database';
+import { type Db, only } from './database';
 
 export const migrationsFolder = fileURLToPath(
   new URL('../../migrations', import.meta.url),
@@ -14,6 +14,17 @@ export async function lockStartup(tx: Db): Promise<void> {
   await tx.query(`select pg_advisory_xact_lock(hashtext('outlet-link start'))`);
 }
 
+/** In any other encoding, the first name with a foreign letter would fail its request. */
+async function requireUtf8(db: Db) {
+  const { serverEncoding } = only(
+    await db.query<{ serverEncoding: string }>('show server_encoding'),
+  );
+  if (serverEncoding === 'UTF8') return;
+  throw new StartupError(
+    `The database is encoded in ${serverEncoding}. Create it with --encoding UTF8`,
+  );
+}
+
 /**
  * Applies the missing migrations in one transaction. Drizzle's own runner
  * reads its journal outside any lock, so processes that start together collide.
@@ -22,6 +33,7 @@ export async function migrate(db: Db): Promise<void> {
   const migrations = readMigrationFiles({ migrationsFolder });
   await db.transaction(async tx => {
     await lockStartup(tx);
+    await requireUtf8(tx);
     await tx.query(
       'create table if not exists migrations (position integer primary key, hash text not null)',
     );
