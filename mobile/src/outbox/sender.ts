@@ -2,7 +2,7 @@ import { api, type Endpoint, type RequestOf } from '@outlet-link/domain';
 
 import type { Client } from '@/api/client';
 import { Superseded, technicalCause } from '@/api/errors';
-import type { Database } from '@/db/database';
+import type { Database, Transaction } from '@/db/database';
 import type { Log } from '@/db/log';
 
 import { oneAtATime } from './oneAtATime';
@@ -29,6 +29,8 @@ export interface SenderParts {
   /** The server took or refused something, so stored lists may be behind. */
   onProgress(): void;
 }
+
+const labelOf = ({ kind, seq }: QueuedItem): string => `${kind} #${seq}`;
 
 /** What one item means for those behind it. */
 type Outcome = 'sent' | 'holds_document' | 'holds_queue';
@@ -82,8 +84,10 @@ export class Sender {
   }
 
   private async sendInOrder(): Promise<void> {
-    const { db, store, client, isOffline, onStatus, onProgress } = this.parts;
+    const { db, store, client, log, isOffline, onStatus, onProgress } =
+      this.parts;
     const held = new Set<string>();
+    const sent: string[] = [];
     let progressed = false;
     let seq = 0;
     while (!this.stopped) {
@@ -101,17 +105,20 @@ export class Sender {
       const outcome = await this.sendItem(item);
       if (outcome === 'holds_queue') break;
       if (outcome === 'holds_document') held.add(document);
+      if (outcome === 'sent') sent.push(labelOf(item));
       progressed ||= !this.lastError;
     }
+    // One line for a whole backlog, which would otherwise flush the log.
+    if (sent.length > 3) log(`Sent ${sent.length} items, up to ${sent.at(-1)}`);
+    else if (sent.length > 0) log(`Sent ${sent.join(', ')}`);
     if (progressed) onProgress();
   }
 
   private async sendItem(item: QueuedItem): Promise<Outcome> {
     const { db, store, log } = this.parts;
-    const label = `${item.kind} #${item.seq}`;
+    const label = labelOf(item);
     try {
       while (await this.sendStep(item.seq));
-      log(`Sent ${label}`);
       return 'sent';
     } catch (error) {
       const verdict = verdictOn(error);
@@ -143,22 +150,8 @@ export class Sender {
   /** Resolves to whether the item has more steps. */
   private async sendStep(seq: number): Promise<boolean> {
     const { db, store } = this.parts;
-    // Read again under the lock: a save may have merged into it, or its author deleted it.
-    const claimed = await db.write(async tx => {
-      const item = await store.find(tx, seq);
-      const steps = item ? store.kindOf(item).steps : [];
-      const step = item && steps[item.step];
-      if (!item || !step) return undefined;
-      const photo = step.sendsPhoto ? await store.photoOf(tx, seq) : undefined;
-      if (photo === null) {
-        await store.advance(tx, item, item.payload);
-        return 'skipped';
-      }
-      const request = await store.beginAttempt(tx, item, step.request(item));
-      const isLast = item.step === steps.length - 1;
-      return { item, step, photo, request, isLast };
-    });
-    if (typeof claimed !== 'object') return claimed === 'skipped';
+    const claimed = await db.write(tx => this.claimStep(tx, seq));
+    if (!claimed) return false;
 
     const { item, step, photo, request, isLast } = claimed;
     const reply = await this.post(step.endpoint, request, item, photo);
@@ -171,11 +164,28 @@ export class Sender {
     return !isLast;
   }
 
+  /** Reads the item again under the lock: a save may have merged into it, or its author deleted it. */
+  private async claimStep(tx: Transaction, seq: number) {
+    const { store } = this.parts;
+    let item = await store.find(tx, seq);
+    if (!item) return undefined;
+    const { steps } = store.kindOf(item);
+    if (steps[item.step]?.sendsPhoto && !item.hasPhoto) {
+      await store.advance(tx, item, item.payload);
+      item = { ...item, step: item.step + 1 };
+    }
+    const step = steps[item.step];
+    if (!step) throw new Error(`${item.kind} has no step ${item.step}`);
+    const photo = step.sendsPhoto ? await store.photoOf(tx, seq) : null;
+    const request = await store.beginAttempt(tx, item, step.request(item));
+    return { item, step, photo, request, isLast: step === steps.at(-1) };
+  }
+
   private async post(
     endpoint: Endpoint,
     request: unknown,
     item: QueuedItem,
-    photo: Uint8Array | undefined,
+    photo: Uint8Array | null,
   ): Promise<void> {
     const upload = photo && (await this.parts.photoForm(photo));
     try {
@@ -185,7 +195,7 @@ export class Sender {
         {
           idempotencyKey: `${item.operationId}-${item.step}`,
           form: upload?.form,
-          patience: upload && uploadPatience,
+          patience: upload ? uploadPatience : 1,
         },
       );
     } finally {

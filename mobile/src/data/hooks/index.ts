@@ -8,6 +8,7 @@ export {
   useProfile,
 } from './PhoneProvider';
 export { type DataQuery, useData } from './useData';
+export { useKeepChanges } from './useKeepChanges';
 export { useNow } from './useNow';
 export { usePhoto } from './usePhoto';
 export { useTime } from './useTime';

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useFormik } from 'formik';
 import { useTranslation } from 'react-i18next';
 
@@ -15,7 +15,7 @@ import {
   TextField,
 } from '@/components';
 import { validateWith } from '@/data/formErrors';
-import { useAccount, useData } from '@/data/hooks';
+import { useAccount, useData, useKeepChanges } from '@/data/hooks';
 import { withChange } from '@/data/lineChanges';
 import {
   keepReturnForm,
@@ -75,12 +75,9 @@ function ReturnForm({ kept }: { kept: ReturnFields | null }) {
   });
   const { values } = form;
 
-  const onDisk = useRef(values);
-  useEffect(() => {
-    if (onDisk.current === values) return;
-    onDisk.current = values;
-    keepReturnForm(account, values).catch(notifyFailure);
-  }, [account, values]);
+  useKeepChanges(values, () =>
+    keepReturnForm(account, values).catch(notifyFailure),
+  );
 
   async function submit() {
     // A line without its reason may be scrolled out of sight.

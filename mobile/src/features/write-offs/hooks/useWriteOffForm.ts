@@ -1,11 +1,11 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useFormik } from 'formik';
 
 import { writeOffInput } from '@outlet-link/domain';
 
 import { notifyFailure } from '@/components';
 import { validateWith } from '@/data/formErrors';
-import { useAccount } from '@/data/hooks';
+import { useAccount, useKeepChanges } from '@/data/hooks';
 import {
   keepHalfFilled,
   type NewWriteOff,
@@ -33,18 +33,12 @@ export function useWriteOffForm(kept: WriteOffForm, onSaved: () => void) {
     },
   });
 
-  const { values } = form;
-  const onDisk = useRef({ values, photo });
-  useEffect(() => {
-    const before = onDisk.current;
-    if (before.values === values && before.photo === photo) return;
-    onDisk.current = { values, photo };
-    const newPhoto = before.photo === photo ? undefined : photo;
-    keepHalfFilled(account, values, newPhoto).catch((error: unknown) => {
-      onDisk.current = before;
-      notifyFailure(error);
-    });
-  }, [account, photo, values]);
+  useKeepChanges(form.values, () =>
+    keepHalfFilled(account, form.values).catch(notifyFailure),
+  );
+  useKeepChanges(photo, () =>
+    keepHalfFilled(account, form.values, photo).catch(notifyFailure),
+  );
 
   return { form, photo, setPhoto };
 }
