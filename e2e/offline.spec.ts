@@ -199,11 +199,12 @@ test.describe('with weeks of history', () => {
       await readyOffline(page);
       // A poll starts only when the one before it has ended.
       await button(page, 'Everything is sent').click();
-      await button(page, 'Try now').click();
-      await page.waitForResponse(
+      const secondPoll = page.waitForResponse(
         response =>
           response.url().endsWith('/write-offs') && response.status() === 304,
       );
+      await button(page, 'Try now').click();
+      await secondPoll;
       await page.context().setOffline(true);
       await page.clock.install({ time: Date.now() + 3 * 3_600_000 + 60_000 });
       await page.reload();

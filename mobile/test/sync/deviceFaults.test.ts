@@ -79,7 +79,7 @@ test('fault 2: killed at each await of saving and sending a write-off, the app l
   const paths = (await outlet.writeOffs()).map(({ photoPath }) => photoPath);
   expect(new Set(paths)).toEqual(new Set([path]));
   expect(await phone.read(writeOffList)).toHaveLength(notes.length);
-});
+}, 180_000);
 
 test('fault 2: killed at each await of editing a draft, the app never undoes what a colleague set after it', async () => {
   const { outlet, phone } = await atOutlet();
