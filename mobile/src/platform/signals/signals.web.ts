@@ -9,15 +9,19 @@ const vibrations: Record<Signal, number[]> = {
 
 let speaker: AudioContext | undefined;
 
-/** Opening the speaker is slow, so it is done ahead of the first scan. */
-export function prepareSignals(): AudioContext {
-  return (speaker ??= new AudioContext());
+const openSpeaker = (): AudioContext => (speaker ??= new AudioContext());
+
+const afterOpeningMs = 500;
+
+/** Opening the speaker blocks the page, so it comes after the screen is drawn and before the first scan. */
+export function prepareSignals(): void {
+  setTimeout(openSpeaker, afterOpeningMs);
 }
 
 export function giveSignal(signal: Signal): void {
   // Safari has no vibration.
   navigator.vibrate?.(vibrations[signal]);
-  const context = prepareSignals();
+  const context = openSpeaker();
   if (context.state !== 'running') void context.resume();
   const samples = samplesOf(signal);
   const buffer = new AudioBuffer({ length: samples.length, sampleRate });

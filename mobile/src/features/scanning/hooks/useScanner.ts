@@ -26,9 +26,6 @@ interface Settings {
   startTyping?: boolean;
 }
 
-/** The speaker is slow to open, so the screen is drawn first. */
-const afterOpeningMs = 500;
-
 export type Scanner = ReturnType<typeof useScanner>;
 
 /** The state that ScannerPane, TorchButton and TypeCodeButton share. */
@@ -42,10 +39,7 @@ export function useScanner({ reads, judge, startTyping = false }: Settings) {
   const [sightings] = useState(() => new Sightings());
   const field = useRef<TextInput>(null);
 
-  useEffect(() => {
-    const timer = setTimeout(prepareSignals, afterOpeningMs);
-    return () => clearTimeout(timer);
-  }, []);
+  useEffect(prepareSignals, []);
 
   function tell(next: Verdict | undefined): void {
     if (next?.signal) giveSignal(next.signal);
