@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
@@ -13,6 +14,9 @@ interface ChipProps {
   solid?: boolean;
 }
 
+/** A header's margin is set for icon buttons, which bring their own; a chip adds the rest. */
+export const InHeader = createContext(false);
+
 export function Chip({ label, tone = 'neutral', icon, solid }: ChipProps) {
   const shades = useTheme().tones[tone];
   const ink = solid ? 'onSolid' : tone;
@@ -20,6 +24,7 @@ export function Chip({ label, tone = 'neutral', icon, solid }: ChipProps) {
     <View
       style={[
         styles.chip,
+        use(InHeader) && styles.inHeader,
         { backgroundColor: solid ? shades.solid : shades.tint },
       ]}
     >
@@ -79,5 +84,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     borderRadius: radius.pill,
   },
+  inHeader: { marginRight: space.sm },
   label: { flexShrink: 1 },
 });

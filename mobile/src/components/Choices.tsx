@@ -1,4 +1,4 @@
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { makeStyles, radius, size, space } from '@/theme';
 
@@ -69,6 +69,9 @@ export function Tabs<Value>({
   onChange,
 }: ChoiceProps<Value>) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  // Equal shares would break words, so crowded tabs take what they need, on two lines if they must.
+  const flexBasis = options.length * fontScale > 3 ? 'auto' : 0;
   return (
     <View role="tablist" aria-label={label} style={styles.tabs}>
       {options.map(option => {
@@ -79,7 +82,7 @@ export function Tabs<Value>({
             role="tab"
             aria-selected={chosen}
             onPress={() => onChange(option.value)}
-            style={styles.tabTarget}
+            style={[styles.tabTarget, { flexBasis }]}
           >
             <View style={[styles.tab, chosen && styles.chosenTab]}>
               <Text
@@ -117,11 +120,13 @@ const useStyles = makeStyles(({ dark, colors, tones }) => ({
   label: { fontWeight: '600' },
   tabs: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     borderRadius: radius.card + 3,
     backgroundColor: dark ? colors.card : tones.neutral.tint,
   },
   tabTarget: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: size.touch,
     padding: 3,
     borderRadius: radius.card + 3,

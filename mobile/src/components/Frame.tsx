@@ -11,6 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, size, space } from '@/theme';
 
 import { IconButton } from './Button';
+import { InHeader } from './Chip';
 import { Text } from './Text';
 
 /** What the navigator adds to the screen inside it. */
@@ -67,7 +68,7 @@ function Header({ title, actions }: Pick<FrameProps, 'title' | 'actions'>) {
         {title}
       </Text>
       <View style={styles.actions}>
-        {actions}
+        <InHeader value>{actions}</InHeader>
         {status}
       </View>
     </View>

@@ -199,7 +199,12 @@ const styles = StyleSheet.create({
     columnGap: space.md,
     rowGap: 2,
   },
-  labels: { flexGrow: 1, flexShrink: 1, flexBasis: '40%' },
+  labels: {
+    flexGrow: 1,
+    flexShrink: 1,
+    // Their share grows with the text, so that a chip never squeezes a word in two.
+    flexBasis: `${Math.min(100, 40 * PixelRatio.getFontScale())}%`,
+  },
   value: { flexShrink: 1 },
   chevron: { marginHorizontal: -6 },
   trailing: {
