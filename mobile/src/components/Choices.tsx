@@ -1,4 +1,10 @@
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useRef } from 'react';
+import {
+  type LayoutChangeEvent,
+  ScrollView,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 
 import { makeStyles, radius, size, space } from '@/theme';
 
@@ -26,8 +32,18 @@ export function FilterChips<Value>({
   onChange,
 }: ChoiceProps<Value>) {
   const styles = useStyles();
+  const scroller = useRef<ScrollView>(null);
+  const { width } = useWindowDimensions();
+
+  // A screen may open on a choice that lies beyond the edge, where nobody would see the filter.
+  function reveal({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    if (layout.x + layout.width <= Math.min(width, size.readable)) return;
+    scroller.current?.scrollTo({ x: layout.x - size.touch, animated: false });
+  }
+
   return (
     <ScrollView
+      ref={scroller}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -43,6 +59,7 @@ export function FilterChips<Value>({
               aria-checked={chosen}
               onPress={() => onChange(option.value)}
               style={styles.chipTarget}
+              onLayout={event => chosen && reveal(event)}
             >
               <View style={[styles.chip, chosen && styles.chosenChip]}>
                 <Text

@@ -1,5 +1,10 @@
 import type { ReactNode } from 'react';
-import type { AccessibilityProps, StyleProp, ViewStyle } from 'react-native';
+import type {
+  AccessibilityProps,
+  StyleProp,
+  ViewProps,
+  ViewStyle,
+} from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 import { useTheme } from '@/theme';
@@ -10,6 +15,7 @@ interface Props extends AccessibilityProps {
   onPress: PressHandler | undefined;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
+  onLayout?: ViewProps['onLayout'];
   testID?: string;
   children: ReactNode;
 }

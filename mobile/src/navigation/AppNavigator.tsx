@@ -1,4 +1,5 @@
 import { type ComponentType, type ReactNode, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
 import { createDrawerNavigator } from '@react-navigation/drawer';
 import {
   CommonActions,
@@ -90,7 +91,13 @@ export function AppNavigator({ banner, homeStatus, ...menu }: Props) {
           // The left edge belongs to the system's back gesture.
           swipeEdgeWidth: 0,
           overlayColor: theme.colors.scrim,
-          drawerStyle: { width: 304, backgroundColor: theme.colors.page },
+          drawerStyle: {
+            width: 304,
+            backgroundColor: theme.colors.page,
+            // In the dark, the scrim alone does not show where it ends.
+            borderRightWidth: StyleSheet.hairlineWidth,
+            borderColor: theme.colors.separator,
+          },
         }}
       >
         <Drawer.Screen name="Screens">
