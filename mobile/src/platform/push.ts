@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import { newId } from './ids';
 
 export interface PushMessage {
@@ -43,9 +45,11 @@ export class LocalPushChannel implements PushChannel {
 
 const localChannel = new LocalPushChannel();
 
-// The test hook, for a browser journey or a debugger's console.
-Object.assign(globalThis, {
-  firePush: (message: PushMessage) => localChannel.fire(message),
-});
+// The test hook, for a browser journey or a debugger's console. A phone's release build has neither.
+if (__DEV__ || Platform.OS === 'web') {
+  Object.assign(globalThis, {
+    firePush: (message: PushMessage) => localChannel.fire(message),
+  });
+}
 
 export const pushChannel: PushChannel = localChannel;
