@@ -52,6 +52,7 @@ export type Routes = {
   // Driving
   Deliveries: undefined;
   Stop: { key: string };
+  Collections: undefined;
 
   // DC
   Dashboard: undefined;

@@ -11,7 +11,7 @@ import { returnList } from './returns';
 import { outletReturns } from './returnWrites';
 import { keptScans } from './scans';
 import { schedule } from './schedule';
-import { stops } from './stops';
+import { returnsOffRound, stops } from './stops';
 import { transferViews } from './transfers';
 import { usualItems } from './usualItems';
 import { writeOffList } from './writeOffs';
@@ -32,11 +32,12 @@ const byRole: Record<Role, readonly Source<unknown>[]> = {
     vanSalesOrders,
     writeOffList,
   ],
-  driver: [stops],
+  driver: [stops, returnsOffRound],
   dc_manager: [
     dashboard,
     incomingOrders({ stage: 'to_accept' }),
     todaysDeliveries,
+    currentDeliveries,
     dcReceipts('differences'),
     transferViews.open,
     returnList({ status: 'requested' }),

@@ -15,7 +15,7 @@ import { derivedSource, type Source } from './core/source';
 import type { Unsent } from './core/unsent';
 import { currentDeliveries, deliveries } from './deliveries';
 import { driverMoves, withMoves } from './deliveryMoves';
-import { returns } from './returns';
+import { returnList, returns } from './returns';
 import { returnCollections, withCollection } from './returnWrites';
 
 /** Its pallets are missing until the phone has fetched the whole delivery. */
@@ -89,6 +89,22 @@ export const stops: Source<Stop[]> = {
     ]);
   },
 };
+
+/** Approved returns at outlets where the driver has no stop: some outlets get none for weeks. */
+export const returnsOffRound: Source<Stop['returns']> = derivedSource(
+  returnList({ status: 'approved' }),
+  'off the round',
+  [...currentDeliveries.topics, outboxTopicOf(returnCollections.name)],
+  async (approved, sql, account) => {
+    const { data: carried = [] } = await currentDeliveries.read(sql, account);
+    const onRound = new Set(carried.map(({ location }) => location.id));
+    const { store } = account.outbox;
+    const collections = await store.ofKind(sql, returnCollections);
+    return approved
+      ?.filter(({ locationId }) => !onRound.has(locationId))
+      .map(each => withCollection(each, collections));
+  },
+);
 
 /** Null once nothing goes there any more. */
 export function stopOf(key: string): Source<Stop | null> {

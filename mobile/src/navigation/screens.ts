@@ -12,6 +12,7 @@ import { IncomingOrdersScreen } from '@/features/dc/screens/IncomingOrdersScreen
 import { PlanDeliveryScreen } from '@/features/dc/screens/PlanDeliveryScreen';
 import { ReceiptsScreen } from '@/features/dc/screens/ReceiptsScreen';
 import { DeliveriesScreen } from '@/features/driving/screens/DeliveriesScreen';
+import { CollectionsScreen } from '@/features/driving/screens/CollectionsScreen';
 import { StopScreen } from '@/features/driving/screens/StopScreen';
 import { HomeScreen } from '@/features/home/screens/HomeScreen';
 import { DraftScreen } from '@/features/ordering/screens/DraftScreen';
@@ -83,6 +84,7 @@ export const screens: {
   // Driving
   Deliveries: DeliveriesScreen,
   Stop: StopScreen,
+  Collections: CollectionsScreen,
 
   // DC
   Dashboard: DashboardScreen,

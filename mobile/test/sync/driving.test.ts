@@ -10,7 +10,13 @@ import {
   withdrawDelivery,
 } from '@/data/planning';
 import { collectReturn } from '@/data/returnWrites';
-import { statusOf, stopOf, stops, unsentOf } from '@/data/stops';
+import {
+  returnsOffRound,
+  statusOf,
+  stopOf,
+  stops,
+  unsentOf,
+} from '@/data/stops';
 
 import {
   morning,
@@ -171,25 +177,25 @@ test('a move of a delivery that was withdrawn meanwhile stays with its reason, a
   expect(await phone.read(stopOf(key))).toBeNull();
 });
 
-test("only the round's returns reach the phone, and one is collected offline", async () => {
+test("returns stand at their outlet's stop or apart from the round, and are collected offline", async () => {
   const onRound = await approvedReturn('riverside');
   const elsewhere = await approvedReturn('hill');
   const { phone } = await onTheRoad();
-  const held = await phone.phone.db.read(sql =>
-    sql.all('SELECT id FROM documents'),
-  );
-  expect(held).toContainEqual({ id: onRound.id });
-  expect(held).not.toContainEqual({ id: elsewhere.id });
+  expect(await phone.read(returnsOffRound)).toMatchObject([
+    { id: elsewhere.id, status: 'approved' },
+  ]);
 
   await collectReturn(phone.account, onRound);
+  await collectReturn(phone.account, elsewhere);
   expect((await phone.read(stops))[0].returns).toMatchObject([
     { status: 'collected', unsent: 'waiting' },
   ]);
   await reconnect(phone);
-  const collected = await manager().call(api.return, {
-    params: { id: onRound.id },
-  });
-  expect(statusesOf(collected)).toEqual(['requested', 'approved', 'collected']);
+  for (const { id } of [onRound, elsewhere]) {
+    const stored = await manager().call(api.return, { params: { id } });
+    expect(statusesOf(stored)).toEqual(['requested', 'approved', 'collected']);
+  }
+  expect(await phone.read(returnsOffRound)).toEqual([]);
 });
 
 test('a plan starts from what no live delivery carries, and is made once after a lost reply', async () => {

@@ -58,6 +58,7 @@ export const common = {
   pieces_other: '{{count, number}} pieces',
   lines_one: '{{count, number}} line',
   lines_other: '{{count, number}} lines',
+  pallets_zero: 'no pallets',
   pallets_one: '{{count, number}} pallet',
   pallets_other: '{{count, number}} pallets',
   reasons: {

@@ -18,6 +18,11 @@ export const driving = {
   pallet: 'Pallet {{position}} of {{count}}',
   receivedBy: 'Received by {{name}}',
   returnsTitle: 'Returns to collect',
+  offRound: {
+    title: 'Returns at other outlets',
+    help: 'These outlets are not on your round today. Any driver may collect them.',
+    empty: 'No returns to collect elsewhere',
+  },
   mark: { departed: 'Departed', delivered: 'Delivered', failed: 'Failed' },
   markStop: {
     departed_one: 'Mark departed',

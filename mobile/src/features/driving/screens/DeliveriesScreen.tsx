@@ -1,8 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { ListPage, Row, sectionsBy } from '@/components';
+import { ListPage, Row, Section, sectionsBy } from '@/components';
 import { useData, useTime } from '@/data/hooks';
-import { statusOf, type Stop, stops, unsentOf } from '@/data/stops';
+import {
+  returnsOffRound,
+  statusOf,
+  type Stop,
+  stops,
+  unsentOf,
+} from '@/data/stops';
 import { ProgressChips } from '@/features/lines';
 import type { ScreenProps } from '@/routes';
 import { documentEmblems } from '@/theme';
@@ -14,6 +20,7 @@ export function DeliveriesScreen({ navigation }: ScreenProps<'Deliveries'>) {
   const { t } = useTranslation();
   const time = useTime();
   const query = useData(stops);
+  const { data: offRound = [] } = useData(returnsOffRound);
 
   function renderStop(stop: Stop) {
     const status = statusOf(stop);
@@ -49,6 +56,19 @@ export function DeliveriesScreen({ navigation }: ScreenProps<'Deliveries'>) {
       }
       keyOf={stop => stop.key}
       renderItem={renderStop}
+      below={
+        offRound.length > 0 && (
+          <Section>
+            <Row
+              {...documentEmblems.return}
+              label={t('driving.offRound.title')}
+              value={offRound.length}
+              chevron
+              onPress={() => navigation.navigate('Collections')}
+            />
+          </Section>
+        )
+      }
       empty={{
         icon: documentEmblems.delivery.icon,
         title: t('driving.empty.title'),
