@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { channelOf, orderSteps } from '@outlet-link/domain';
 
 import { Notice, Row, Section, StatusChip } from '@/components';
-import { useData, useProfile, useTime } from '@/data/hooks';
+import { useData, useTime } from '@/data/hooks';
 import { orderDetail } from '@/data/orders';
 import { LinesPage, StatusTimeline } from '@/features/lines';
 import type { ScreenProps } from '@/routes';
@@ -16,7 +16,6 @@ export function OrderScreen({ route }: ScreenProps<'Order'>) {
   const { id, justSubmitted } = route.params;
   const { t } = useTranslation();
   const time = useTime();
-  const isOutlet = useProfile().role === 'outlet';
   const query = useData(orderDetail(id));
   return (
     <LinesPage
@@ -41,17 +40,10 @@ export function OrderScreen({ route }: ScreenProps<'Order'>) {
                   order.dcName,
                 ].join(' · ')}
               />
-              {!isOutlet && (
-                <Row
-                  icon="store-outline"
-                  label={order.location.name}
-                  detail={order.location.code}
-                />
-              )}
             </Section>
           )}
           {/* Above the lines, of which there may be hundreds. */}
-          {isOutlet && <OrderActions order={order} time={time} />}
+          <OrderActions order={order} time={time} />
           <StatusTimeline
             events={[
               { status: 'draft', at: order.createdAt, byName: '', note: null },

@@ -77,7 +77,10 @@ export function ReceiptHead({ receipt }: { receipt: ShownReceipt }) {
           chevron
           onPress={() =>
             orderId
-              ? navigation.navigate('Order', { id: orderId })
+              ? navigation.navigate(
+                  role === 'outlet' ? 'Order' : 'IncomingOrder',
+                  { id: orderId },
+                )
               : toId && navigation.navigate('Transfer', { id: toId })
           }
         />
