@@ -129,6 +129,34 @@ test('Acceptance check 11: transfers', async ({ server, phoneOf }) => {
   await expect(button(receiver, /TO-0001.*In transit$/)).toBeVisible();
 });
 
+test('A manager receives a transfer that is sent to their DC', async ({
+  server,
+  phoneOf,
+}) => {
+  const { backOffice } = server;
+  await backOffice.call(api.importTable, {
+    params: { kind: 'transfers' },
+    upload: Buffer.from(
+      `number,from,to,sku,unit,qty\nTO-7,001,DC-N,${pizza},carton,2`,
+    ),
+  });
+  const [{ id }] = (await backOffice.call(api.transfers, { query: {} })).items;
+  const { pallets } = await backOffice.call(api.planDelivery, {
+    body: { toId: id, pallets: [{}] },
+  });
+  const manager = await phoneOf('manager@example.com');
+  await goTo(manager, 'Transfers');
+  await tap(manager, /TO-7/);
+  await tap(manager, 'Receive');
+  await manager.getByRole('textbox').fill(pallets[0].qrCode);
+  await manager.keyboard.press('Enter');
+  await tap(manager, 'Check lines');
+  await tap(manager, 'Confirm receipt');
+  await expect
+    .poll(() => backOffice.call(api.transfer, { params: { id } }))
+    .toMatchObject({ status: 'received' });
+});
+
 test('A Van Sales order mixes lines, and is listed as a purchase order and in Orders', async ({
   phoneOf,
 }) => {

@@ -95,6 +95,8 @@ export const deliveryPlan = z
     slot: slot.nullish(),
     stopSeq: z.int().min(0).max(lastStop).nullish(),
     partial: z.boolean().nullish(),
+    /** How many deliveries the planner saw, void ones included. If another has come since, the plan is refused. */
+    deliveriesSeen: z.int32().min(0).nullish(),
     /** By default all that is not yet shipped. When given, a product left out ships 0. */
     lines: shippedLines.nullish(),
     pallets: z

@@ -51,7 +51,7 @@ export const deliveryEndpoints = {
     method: 'GET',
     path: '/deliveries/current',
     summary:
-      "In one page: all that an outlet has yet to receive and its last three days' receipts, or a driver's stops for today",
+      "In one page: all that an outlet or DC has yet to receive and its last three days' receipts, or a driver's stops for today",
     reply: pageOf(deliverySummary),
   },
   lookUpDelivery: {

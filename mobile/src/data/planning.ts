@@ -28,6 +28,9 @@ export interface Unshipped {
   date: string | null;
   slot: Slot | null;
   lines: OpenLine[];
+  /** Its last delivery is planned already, so this one carries only what went missing. */
+  isExtra: boolean;
+  deliveriesSeen: number;
   /** The failed deliveries that a new one replaces. */
   replaces: DeliverySummary[];
   drivers: { id: string; name: string }[];
@@ -76,6 +79,8 @@ export async function fetchUnshipped(
       document.lines,
       carrying.flatMap(({ lines }) => lines),
     ),
+    isExtra: !needsDelivery(document),
+    deliveriesSeen: document.deliveries.length,
     replaces: document.deliveries.filter(
       each => !each.voided && each.status === 'failed',
     ),

@@ -117,7 +117,10 @@ async function askServer(
     const { data } = await askAs(account, api.lookUpDelivery, {
       query: { code },
     });
-    return data ?? { kind: 'unchecked' };
+    if (!data) return { kind: 'unchecked' };
+    // A manager may look up every delivery that their DC sends.
+    const isOurs = data.location.id === account.profile.location.id;
+    return isOurs ? data : { kind: 'elsewhere' };
   } catch (error) {
     if (isRefusal(error, 'not_for_this_outlet')) return { kind: 'elsewhere' };
     if (isRefusal(error, 'unknown_code')) return { kind: 'unknown' };

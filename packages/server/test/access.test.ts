@@ -57,7 +57,7 @@ const expectations = {
   withdrawDelivery: [supply, '404 not_found'],
   moveDelivery: [['driver', ...supply], '404 not_found'],
   deliveries: [kinds],
-  currentDeliveries: [['outlet', 'driver']],
+  currentDeliveries: [['outlet', 'driver', 'dc_manager']],
   lookUpDelivery: [kinds, /403 not_for_this_outlet|404 unknown_code/],
   delivery: [kinds, '404 not_found'],
   deliveryLabels: [supply, '404 not_found'],

@@ -71,29 +71,26 @@ export function planSchema({ lines }: Unshipped, t: TFunction): z.ZodType {
 
 export function planOf(
   cargo: Cargo,
-  { lines }: Unshipped,
+  { lines, deliveriesSeen }: Unshipped,
   values: PlanValues,
 ): DeliveryPlan {
   const { driverId, date, slot, partial, stop, pallets } = values;
-  const isUntouched = Object.keys(values.quantities).length === 0;
   return {
     ...cargo,
     driverId: driverId === noDriver ? null : driverId,
     date,
     slot,
     partial,
+    deliveriesSeen,
     stopSeq: read(stop, lastStop),
     pallets: Array.from(
       { length: read(pallets, limits.palletsPerDelivery) ?? 0 },
       () => ({}),
     ),
-    // Without them the server ships what is left, and refuses if a colleague has just planned it.
-    lines: isUntouched
-      ? undefined
-      : lines.map(line => ({
-          productId: line.productId,
-          unit: toShip(line).unit,
-          qty: read(typedFor(line, values), limits.quantity) ?? 0,
-        })),
+    lines: lines.map(line => ({
+      productId: line.productId,
+      unit: toShip(line).unit,
+      qty: read(typedFor(line, values), limits.quantity) ?? 0,
+    })),
   };
 }

@@ -70,6 +70,8 @@ export const dc = {
     partialHelp: 'The rest follows on another delivery.',
     shipped: 'Shipped quantities',
     unshipped: '{{amount}} to ship',
+    extra:
+      '{{number}} already has its last delivery. Enter only what goes out on top of it.',
     replaces:
       'This replaces {{numbers}}, which failed. Its labels will stop working.',
     upTo: 'Enter a whole number from 0 to {{max, number}}',
@@ -105,6 +107,7 @@ export const dc = {
     print: 'Note and labels',
     paper: { a4: 'A4 sheets', '100x150': 'Label printer, 100 × 150 mm' },
     printTitle: 'Which paper?',
+    sendMore: 'Send missing goods',
     planAgain: 'Plan again',
     withdraw: 'Withdraw delivery',
     withdrawTitle: 'Withdraw {{number}}?',

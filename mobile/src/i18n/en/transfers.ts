@@ -15,6 +15,7 @@ export const transfers = {
     message:
       'The back office creates transfers. They appear here by themselves.',
   },
+  receive: 'Receive',
   from: 'From {{place}}',
   to: 'To {{place}}',
   between: '{{from}} to {{to}}',

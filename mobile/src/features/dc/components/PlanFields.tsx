@@ -39,6 +39,9 @@ export function PlanFields({ form, cargo, time }: Props) {
 
   return (
     <>
+      {cargo.isExtra && (
+        <Notice message={t('dc.plan.extra', { number: cargo.number })} />
+      )}
       {cargo.replaces.length > 0 && (
         <Notice
           tone="warning"

@@ -11,7 +11,7 @@ import {
   useConfirm,
 } from '@/components';
 import { deliveryDetail } from '@/data/deliveries';
-import { useAccount, useData, useTime } from '@/data/hooks';
+import { useAccount, useData, useProfile, useTime } from '@/data/hooks';
 import { cargoOf, withdrawDelivery } from '@/data/planning';
 import { LinesPage, shownStatus, StatusTimeline } from '@/features/lines';
 import type { ScreenProps } from '@/routes';
@@ -23,6 +23,7 @@ const course = ['planned', 'departed', 'delivered'] as const;
 export function DispatchScreen({ navigation, route }: ScreenProps<'Dispatch'>) {
   const { t } = useTranslation();
   const account = useAccount();
+  const { dcId } = useProfile();
   const confirm = useConfirm();
   const time = useTime();
   const query = useData(deliveryDetail(route.params.id));
@@ -98,6 +99,15 @@ export function DispatchScreen({ navigation, route }: ScreenProps<'Dispatch'>) {
               value={delivery.receivedByName}
               chevron
               onPress={() => navigation.navigate('Receipt', { id: receiptId })}
+            />
+          )}
+          {receiptId && location.id !== dcId && (
+            <Row
+              tone="action"
+              label={t('dc.delivery.sendMore')}
+              onPress={() =>
+                navigation.navigate('PlanDelivery', cargoOf(delivery))
+              }
             />
           )}
           {shownStatus(delivery) === 'planned' && (

@@ -67,7 +67,10 @@ function PlanForm({
       stop: '',
       pallets: '1',
       partial: false,
-      quantities: {},
+      // What the DC was out of must not ride along unnoticed with a late pallet.
+      quantities: cargo.isExtra
+        ? Object.fromEntries(cargo.lines.map(line => [line.productId, '0']))
+        : {},
     },
     validate: validateWith(planSchema(cargo, t)),
     async onSubmit(values) {
@@ -81,9 +84,12 @@ function PlanForm({
         release();
         navigation.replace('Dispatch', { id });
       } catch (error) {
-        if (!isRefusal(error, 'idempotency_key_reused'))
-          return notifyFailure(error);
-        notify(t('dc.plan.arrivedEarlier'), { tone: 'danger' });
+        const arrivedEarlier = isRefusal(error, 'idempotency_key_reused');
+        if (arrivedEarlier)
+          notify(t('dc.plan.arrivedEarlier'), { tone: 'danger' });
+        else notifyFailure(error);
+        // After these two the form's figures are out of date, so no second try could be right.
+        if (!arrivedEarlier && !isRefusal(error, 'invalid_status')) return;
         release();
         navigation.goBack();
       }
@@ -102,11 +108,15 @@ function PlanForm({
     const field = `quantities.${line.productId}`;
     const error = (form.errors as Record<string, string>)[field];
     const { unit, qty } = toShip(line);
-    const amount = t(`common.quantity.${unit}`, { count: qty });
+    const hint = cargo.isExtra
+      ? t(`common.units.${unit}`)
+      : t('dc.plan.unshipped', {
+          amount: t(`common.quantity.${unit}`, { count: qty }),
+        });
     return (
       <Row
         label={line.name}
-        detail={error ?? `${line.sku}\n${t('dc.plan.unshipped', { amount })}`}
+        detail={error ?? `${line.sku}\n${hint}`}
         detailTone={error ? 'danger' : 'muted'}
         trailing={
           <Stepper

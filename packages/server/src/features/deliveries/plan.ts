@@ -54,6 +54,19 @@ function palletsSentFor(tx: Db, source: Source): Promise<SentPallet[]> {
   );
 }
 
+async function refuseIfOvertaken(tx: Db, source: Source, seen: number) {
+  const [unseen] = await tx.query<{ number: string }>(
+    `select number from deliveries where ${source.column} = $1
+     order by created_at, number offset $2 limit 1`,
+    [source.id, seen],
+  );
+  if (!unseen) return;
+  throw new Refusal(
+    'invalid_status',
+    `${unseen.number} has been planned for ${source.number} meanwhile. Check it before you plan another.`,
+  );
+}
+
 /** The stop that the driver already makes at this outlet in this window, or else a new last one. */
 async function defaultStop(
   tx: Db,
@@ -83,6 +96,8 @@ export async function planDelivery(
     const state = source.status === 'draft' ? 'still a draft' : 'cancelled';
     throw new Refusal('invalid_status', `${source.number} is ${state}.`);
   }
+  if (typeof plan.deliveriesSeen === 'number')
+    await refuseIfOvertaken(tx, source, plan.deliveriesSeen);
   const driverId = plan.driverId ?? null;
   const date = plan.date ?? source.date;
   const slot = plan.slot ?? source.slot;

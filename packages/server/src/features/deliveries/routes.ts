@@ -37,7 +37,7 @@ export const deliveries: Feature = {
       handle: ({ db, caller, query }) => listDeliveries(db, caller, query),
     }),
     route(api.currentDeliveries, {
-      access: ['outlet', 'driver'],
+      access: ['outlet', 'driver', 'dc_manager'],
       async handle({ db, caller, now }) {
         const list =
           caller.kind === 'driver' ? driversDeliveries : outletsDeliveries;
