@@ -430,6 +430,9 @@ test('orders are filtered, come in pages, and follow the DC', async ({
     params: { id: newest.id },
     body: { status: 'accepted' },
   });
-  await page.clock.fastForward(30_000);
-  await expect(rowOf(newest)).toContainText('Accepted');
+  // The next poll is timed only once the one under way has ended.
+  await expect(async () => {
+    await page.clock.fastForward(30_000);
+    await expect(rowOf(newest)).toContainText('Accepted', { timeout: 8_000 });
+  }).toPass();
 });
