@@ -103,11 +103,14 @@ function withMissing(
   entry: LineEntry,
   missingPieces: number,
 ): LineEntry {
+  if (entry.missingPieces === missingPieces) return entry;
+  // The next edit starts from this entry, and is made with today's pallets in view.
+  const kept = { ...entry, missingPieces };
   const counts = readEntry(line, entry);
-  if ('cause' in counts || entry.missingPieces === missingPieces) return entry;
+  if ('cause' in counts) return kept;
   const ownShortage =
     line.expectedQty - counts.receivedQty - entry.missingPieces;
-  if (ownShortage < 0) return entry;
+  if (ownShortage < 0) return kept;
   const receivedQty = Math.max(
     0,
     line.expectedQty - ownShortage - missingPieces,

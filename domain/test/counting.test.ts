@@ -130,6 +130,18 @@ test('a shortage counted before the pallets were scanned stays', () => {
   expect(count({ pallets, entry, scanned: ['a'] }).receivedQty).toBe(192);
 });
 
+test.each(['1', '99'])(
+  'a shortage of %s that is corrected after its pallet was scanned counts as typed',
+  first => {
+    const pallets = [pallet('a', 72)];
+    const scanned = ['a'];
+    const before = typed({ short: first }, count({ pallets }).entry);
+    const shown = count({ pallets, scanned, entry: before }).entry;
+    const entry = typed({ short: '3' }, shown);
+    expect(count({ pallets, scanned, entry }).receivedQty).toBe(168);
+  },
+);
+
 test('whatever is typed and scanned, a line is faulty or fit for a receipt', () => {
   const text = fc.oneof(fc.nat(12).map(String), fc.string({ maxLength: 3 }));
   const entries = fc.record({
