@@ -273,8 +273,12 @@ test('a handheld scanner sorts a mixed truck, and a barcode finds its line', asy
   const page = await phoneOf(buyer, withCamera);
   await openReceiving(page);
 
+  await typeCode(page, 'WH-404');
+  await see(page, 'Unknown code');
   await typeCode(page, ']C100395212340000042717');
   await see(page, 'Pallet 1 received');
+  // It was read before a delivery was open, and is still flagged.
+  await tap(page, 'Dismiss WH-404');
   await typeCode(page, '(00) 3 9521234 000004271 7');
   await see(page, 'Pallet 1 already scanned');
   await typeCode(page, second.pallets[1].qrCode);

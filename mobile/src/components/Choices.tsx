@@ -139,7 +139,7 @@ const useStyles = makeStyles(({ dark, colors, tones }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     borderRadius: radius.card + 3,
-    backgroundColor: dark ? colors.card : tones.neutral.tint,
+    backgroundColor: dark ? colors.field : tones.neutral.tint,
   },
   tabTarget: {
     flexGrow: 1,

@@ -40,6 +40,8 @@ interface ListProps<Data, Item> extends Pick<QueryFrameProps<Data>, 'query'> {
   ref?: Ref<ListHandle>;
 }
 
+/** As on phones. In browsers the list would draw twice as far, and open that much later. */
+const rowsBeyondEdge = 250;
 const keepScrollOffset = { disabled: true };
 /** Left alone, the list fills its first screen two rows at a time, and lays out after each. */
 const firstDraw = { initialDrawBatchSize: 12 };
@@ -150,7 +152,7 @@ export function GroupedList<Data, Item>({
       onEndReached={query?.loadMore}
       onEndReachedThreshold={1}
       // Every card is drawn again for each search, so few are kept beyond the edges.
-      drawDistance={minCardWidth ? 100 : undefined}
+      drawDistance={minCardWidth ? 100 : rowsBeyondEdge}
       contentContainerStyle={{
         paddingHorizontal: gutter,
         paddingBottom: space.xl,

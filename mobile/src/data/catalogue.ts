@@ -81,13 +81,17 @@ export function productById(id: string): Source<Product | null> {
   );
 }
 
-export function firstPhotoOf(productId: string): Source<string | null> {
-  return localSource(`photo/${productId}`, [productsTopic], async sql => {
-    const row = await sql.one<{ path: string | null }>(
-      `SELECT body ->> '$.photoPaths[0]' AS path FROM products WHERE id = ?`,
-      productId,
+export function firstPhotosOf(
+  productIds: readonly string[],
+): Source<Record<string, string | null>> {
+  const ids = JSON.stringify(productIds);
+  return localSource(`photos/${ids}`, [productsTopic], async sql => {
+    const row = await sql.one<{ paths: string }>(
+      `SELECT json_group_object(p.id, p.body ->> '$.photoPaths[0]') AS paths
+       FROM json_each(?) wanted CROSS JOIN products p ON p.id = wanted.value`,
+      ids,
     );
-    return row?.path ?? null;
+    return JSON.parse(row?.paths ?? '{}') as Record<string, string | null>;
   });
 }
 

@@ -2,6 +2,8 @@ import {
   type CountedLine,
   type Delivery,
   type LineEntry,
+  type Pallet,
+  readCode,
   type Slot,
 } from '@outlet-link/domain';
 
@@ -74,13 +76,15 @@ export async function changeTally<Result>(
 export function unscanPallet(
   { db, scope }: Account,
   deliveryId: string,
-  palletId: string,
+  pallet: Pick<Pallet, 'id' | 'qrCode'>,
 ): Promise<void> {
+  const { key } = readCode(pallet.qrCode);
   return db.write(tx =>
-    changeTally(tx, scope, ({ scanned }) => {
-      scanned[deliveryId] = (scanned[deliveryId] ?? []).filter(
-        id => id !== palletId,
-      );
+    changeTally(tx, scope, current => {
+      const before = current.scanned[deliveryId] ?? [];
+      current.scanned[deliveryId] = before.filter(id => id !== pallet.id);
+      // Its flag would go on saying that it counts.
+      current.flags = current.flags.filter(flag => flag.key !== key);
     }),
   );
 }

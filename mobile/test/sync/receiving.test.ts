@@ -89,7 +89,7 @@ test('scans, undoing and counts made offline survive a restart and become one re
     kind: 'duplicate',
   });
   await Promise.all([scan(phone, codes[1]), scan(phone, codes[2])]);
-  await unscanPallet(phone.account, delivery.id, delivery.pallets[1].id);
+  await unscanPallet(phone.account, delivery.id, delivery.pallets[1]);
   await enterShort(phone, delivery, '2');
   await phone.restart();
 
@@ -129,6 +129,15 @@ test('scans, undoing and counts made offline survive a restart and become one re
   // No list has been fetched since: the reply alone closes the delivery.
   expect(await scan(phone, codes[0])).toMatchObject({ kind: 'received' });
   expect((await phone.read(receiptDetail(id))).number).toMatch(/^RC-/);
+});
+
+test('taking a pallet back clears the flag that says it counts', async () => {
+  const { phone, delivery, codes } = await atBackDoor();
+  await scan(phone, codes[0]);
+  await scan(phone, codes[0]);
+  expect(await flagsOn(phone)).toEqual(['duplicate']);
+  await unscanPallet(phone.account, delivery.id, delivery.pallets[0]);
+  expect(await flagsOn(phone)).toEqual([]);
 });
 
 test('Fault 16: of two phones that receive one delivery, the second keeps its counts and a link to the first', async () => {
@@ -260,7 +269,7 @@ test('text that can be no code is unknown without asking the server', async () =
   });
 });
 
-test('the chosen session hides nothing that is begun or overdue', () => {
+test('the chosen session hides nothing that is begun, overdue or unsent', () => {
   const listed = [
     ['yesterday', '2027-01-05', 'AM'],
     ['this morning', '2027-01-06', 'AM'],
@@ -268,7 +277,14 @@ test('the chosen session hides nothing that is begun or overdue', () => {
     ['this afternoon', '2027-01-06', 'PM'],
     ['tomorrow morning', '2027-01-07', 'AM'],
     ['done', '2027-01-05', 'PM', 'receipt'],
-  ].map(([id, date, slot, receiptId]) => ({ id, date, slot, receiptId }));
+    ['unsent', '2027-01-06', 'PM', 'receipt', 'waiting'],
+  ].map(([id, date, slot, receiptId, queuedReceipt]) => ({
+    id,
+    date,
+    slot,
+    receiptId,
+    queuedReceipt,
+  }));
   const shown = (now, chosen) =>
     Object.entries(
       groupArrivals(
@@ -281,6 +297,7 @@ test('the chosen session hides nothing that is begun or overdue', () => {
     'begun: begun',
     'overdue: yesterday',
     'today: this morning',
+    'received: unsent',
     'later: tomorrow morning',
   ]);
   expect(shown('PM', 'PM')).toEqual([
@@ -289,6 +306,7 @@ test('the chosen session hides nothing that is begun or overdue', () => {
     'overdue: this morning',
     'today: this afternoon',
     'received: done',
+    'received: unsent',
   ]);
 });
 

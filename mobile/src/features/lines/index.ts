@@ -6,7 +6,7 @@ export { DraftNotices } from './components/DraftNotices';
 export { LineEditor } from './components/LineEditor';
 export { LineRow, LinesPage } from './components/LinesPage';
 export { OrderRow } from './components/OrderRow';
-export { ProductPicture } from './components/ProductPicture';
+export { ProductPicture, ProductPictures } from './components/ProductPicture';
 export { ProductSearch } from './components/ProductSearch';
 export { ProgressChips } from './components/ProgressChips';
 export { QuantityPage } from './components/QuantityPage';

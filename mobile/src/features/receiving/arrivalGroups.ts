@@ -20,9 +20,9 @@ interface View {
   chosen: Slot;
 }
 
-/** The chosen session hides nothing that is begun or late. */
+/** The chosen session hides nothing that is begun, late or not yet sent. */
 function groupOf(
-  { id, date, slot, receiptId }: Arrival,
+  { id, date, slot, receiptId, queuedReceipt }: Arrival,
   scanned: Tally['scanned'],
   { today, now, chosen }: View,
 ): GroupName | undefined {
@@ -30,6 +30,7 @@ function groupOf(
   if (!receiptId && date < today) return 'overdue';
   const missedMorning = date === today && slot === 'AM' && now === 'PM';
   if (!receiptId && missedMorning) return 'overdue';
+  if (queuedReceipt) return 'received';
   if (slot !== chosen) return undefined;
   if (receiptId) return 'received';
   return date === today ? 'today' : 'later';

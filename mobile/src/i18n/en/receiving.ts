@@ -69,8 +69,8 @@ export const receiving = {
     unknown: 'Unknown code',
     unknownPallet: 'Unknown pallet',
     unchecked: "Can't check this code offline",
-    uncheckedKept: 'Kept, to be checked when there is a signal',
-    duplicateKept: 'Pallet {{position}} was scanned twice and counts once',
+    uncheckedKept: 'Kept until there is a signal',
+    duplicateKept: 'Pallet {{position}} again, counted once',
   },
   check: {
     title: 'Check lines',
@@ -94,8 +94,8 @@ export const receiving = {
       extra: 'Too many',
     },
     faulty: 'Check',
-    unscanned_one: '{{count}} pallet is not scanned',
-    unscanned_other: '{{count}} pallets are not scanned',
+    unscanned_one: '{{count}} pallet of {{delivery}} is not scanned',
+    unscanned_other: '{{count}} pallets of {{delivery}} are not scanned',
     contentsKnown: 'The goods are entered as short.',
     contentsUnknown:
       'The DC did not list the contents, so check the lines and enter what is short.',
@@ -104,7 +104,7 @@ export const receiving = {
   },
   confirm: {
     title: 'Confirm with these differences?',
-    message: 'A receipt cannot be changed afterwards.',
+    message: 'The receipt for {{delivery}} cannot be changed afterwards.',
     missing_one: '{{count}} pallet becomes missing',
     missing_other: '{{count}} pallets become missing',
     extra_one: 'Did {{count}} line really bring more than expected?',

@@ -11,6 +11,15 @@ let speaker: AudioContext | undefined;
 
 const openSpeaker = (): AudioContext => (speaker ??= new AudioContext());
 
+const buffers: Partial<Record<Signal, AudioBuffer>> = {};
+
+function bufferOf(signal: Signal): AudioBuffer {
+  const samples = samplesOf(signal);
+  const buffer = new AudioBuffer({ length: samples.length, sampleRate });
+  buffer.copyToChannel(samples, 0);
+  return buffer;
+}
+
 const afterOpeningMs = 500;
 
 /** Opening the speaker blocks the page, so it comes after the screen is drawn and before the first scan. */
@@ -23,9 +32,7 @@ export function giveSignal(signal: Signal): void {
   navigator.vibrate?.(vibrations[signal]);
   const context = openSpeaker();
   if (context.state !== 'running') void context.resume();
-  const samples = samplesOf(signal);
-  const buffer = new AudioBuffer({ length: samples.length, sampleRate });
-  buffer.copyToChannel(samples, 0);
+  const buffer = (buffers[signal] ??= bufferOf(signal));
   const sound = new AudioBufferSourceNode(context, { buffer });
   sound.connect(context.destination);
   sound.start();

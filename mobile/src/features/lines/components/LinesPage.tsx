@@ -5,7 +5,7 @@ import type { Line } from '@outlet-link/domain';
 import { ListPage, Row } from '@/components';
 
 import { amountText, piecesText, totalsText } from '../lineText';
-import { ProductPicture } from './ProductPicture';
+import { ProductPicture, ProductPictures } from './ProductPicture';
 
 export const LineRow = memo(function LineRow({
   line,
@@ -42,11 +42,13 @@ export function LinesPage<Data extends WithLines>({
   ...page
 }: Props<Data>) {
   return (
-    <ListPage<Data, Line>
-      {...page}
-      sections={({ lines }) => [{ title: totalsText(lines), items: lines }]}
-      keyOf={line => line.productId}
-      renderItem={line => <LineRow line={line} remark={remarkOf?.(line)} />}
-    />
+    <ProductPictures lines={page.query?.data?.lines}>
+      <ListPage<Data, Line>
+        {...page}
+        sections={({ lines }) => [{ title: totalsText(lines), items: lines }]}
+        keyOf={line => line.productId}
+        renderItem={line => <LineRow line={line} remark={remarkOf?.(line)} />}
+      />
+    </ProductPictures>
   );
 }

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -17,7 +17,7 @@ import {
 import { Cell, Icon, notify, Row, Stepper, Tabs, Text } from '@/components';
 import { differencesOf, differenceText } from '@/data/receiptText';
 import { ProductPicture } from '@/features/lines';
-import { space } from '@/theme';
+import { makeStyles, space } from '@/theme';
 
 interface Props {
   line: CountedLine;
@@ -27,6 +27,7 @@ interface Props {
 
 function Figures({ line }: Pick<Props, 'line'>) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const figures = [
     ['ordered', line.orderedPieces],
     ['expected', line.expectedQty],
@@ -75,6 +76,7 @@ function Heading({ line, onClose }: Pick<Props, 'line' | 'onClose'>) {
 /** An opened line. Each key press is reported, so nothing is left in a field at Confirm. */
 export function CountEditor({ line, onChange, onClose }: Props) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { entry, fault } = line;
   const units = countingUnits(line);
 
@@ -91,7 +93,7 @@ export function CountEditor({ line, onChange, onClose }: Props) {
   }
 
   return (
-    <>
+    <View>
       <Heading line={line} onClose={onClose} />
       <Cell style={styles.head}>
         <Figures line={line} />
@@ -133,12 +135,21 @@ export function CountEditor({ line, onChange, onClose }: Props) {
           />
         );
       })}
-    </>
+      <View style={styles.edge} />
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ tones }) => ({
+  // Shows where the opened line ends and the next begins.
+  edge: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    width: space.xs,
+    backgroundColor: tones.accent.color,
+  },
   head: { gap: space.md },
   figures: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   figure: { flexGrow: 1 },
-});
+}));

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
@@ -55,6 +56,11 @@ function countsText(line: Counts, t: TFunction): string {
   });
 }
 
+/** Every key press counts all lines anew, and changes one. */
+const looksTheSame = (before: Props, after: Props): boolean =>
+  before.onPress === after.onPress &&
+  replaceEqualDeep(before.line, after.line) === before.line;
+
 /** A line's quantities, with a tick or with what is wrong. */
 export const LineCounts = memo(function LineCounts({ line, onPress }: Props) {
   const { t } = useTranslation();
@@ -90,7 +96,7 @@ export const LineCounts = memo(function LineCounts({ line, onPress }: Props) {
       onPress={onPress && (() => onPress(line))}
     />
   );
-});
+}, looksTheSame);
 
 const styles = StyleSheet.create({
   chips: { alignItems: 'flex-end', gap: space.xs },

@@ -1,4 +1,4 @@
-import { useCallback, useRef } from 'react';
+import { memo, useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -17,12 +17,12 @@ import {
   useConfirm,
 } from '@/components';
 import type { Arrival } from '@/data/arrivals';
-import { deliveryDetail } from '@/data/deliveries';
-import { useAccount, useData } from '@/data/hooks';
+import { type DataQuery, useAccount } from '@/data/hooks';
 import { type Flag, type Tally, unscanPallet } from '@/data/tally';
-import { LineRow } from '@/features/lines';
+import { LineRow, ProductPictures } from '@/features/lines';
 
 import { deliveryTitle } from '../deliveryText';
+import { useHeldDelivery } from '../hooks/useHeldDelivery';
 import { canBeReceived, ClosedNotice } from './ClosedNotice';
 import { FlagRow } from './FlagRow';
 import { PalletCount } from './PalletCount';
@@ -45,38 +45,25 @@ function keyOf(item: Item): string {
   return 'id' in item ? item.id : item.productId;
 }
 
-/** What is under the camera: the count, the flags, the pallets and the delivery's lines. */
-export function PalletList(props: Props) {
-  const { deliveryId, known, scanned, flags, onSwitch } = props;
+interface RowsProps extends Omit<Props, 'onCount' | 'onUndone'> {
+  query: DataQuery<Delivery>;
+  toggle(pallet: Pallet, wasScanned: boolean): Promise<void>;
+}
+
+const Rows = memo(function Rows({
+  deliveryId,
+  query,
+  known,
+  scanned,
+  flags,
+  toggle,
+  onSwitch,
+}: RowsProps) {
   const { t } = useTranslation();
-  const account = useAccount();
-  const confirm = useConfirm();
-  const query = useData(deliveryDetail(deliveryId));
   const scannedIds = scanned[deliveryId] ?? [];
   const others = known.filter(
     each =>
       each.id !== deliveryId && !each.receiptId && scanned[each.id]?.length,
-  );
-
-  // The rows keep one callback, so that a scan draws only those that it moves.
-  const latest = useRef(props);
-  latest.current = props;
-  const toggle = useCallback(
-    async ({ id, position, qrCode }: Pallet, wasScanned: boolean) => {
-      if (wasScanned) {
-        await unscanPallet(account, deliveryId, id);
-        return latest.current.onUndone(position);
-      }
-      const byHand = await confirm({
-        title: t('receiving.scan.byHand.title', { position }),
-        message: t('receiving.scan.byHand.message', {
-          code: printedCode(qrCode),
-        }),
-        confirmLabel: t('receiving.scan.byHand.confirm'),
-      });
-      if (byHand) latest.current.onCount(qrCode);
-    },
-    [account, confirm, deliveryId, t],
   );
 
   const newestFirst = ({ pallets }: Delivery): Pallet[] =>
@@ -143,12 +130,49 @@ export function PalletList(props: Props) {
 
   return (
     <GroupedList
-      // The banner already tells of a lost signal, and the room is needed.
-      query={{ ...query, staleNote: undefined }}
+      query={query}
       above={head}
       sections={delivery => (canBeReceived(delivery) ? sections(delivery) : [])}
       keyOf={keyOf}
       renderItem={renderItem}
     />
+  );
+});
+
+/** What is under the camera: the count, the flags, the pallets and the delivery's lines. */
+export function PalletList({ onCount, onUndone, onSwitch, ...shown }: Props) {
+  const { deliveryId } = shown;
+  const { t } = useTranslation();
+  const account = useAccount();
+  const confirm = useConfirm();
+  const query = useHeldDelivery(deliveryId);
+
+  // The rows keep their callbacks, so that a verdict is painted without drawing them again.
+  const latest = useRef({ onCount, onUndone, onSwitch });
+  latest.current = { onCount, onUndone, onSwitch };
+  const switchTo = useCallback((id: string) => latest.current.onSwitch(id), []);
+  const toggle = useCallback(
+    async (pallet: Pallet, wasScanned: boolean) => {
+      const { position, qrCode } = pallet;
+      if (wasScanned) {
+        await unscanPallet(account, deliveryId, pallet);
+        return latest.current.onUndone(position);
+      }
+      const byHand = await confirm({
+        title: t('receiving.scan.byHand.title', { position }),
+        message: t('receiving.scan.byHand.message', {
+          code: printedCode(qrCode),
+        }),
+        confirmLabel: t('receiving.scan.byHand.confirm'),
+      });
+      if (byHand) latest.current.onCount(qrCode);
+    },
+    [account, confirm, deliveryId, t],
+  );
+
+  return (
+    <ProductPictures lines={query.data?.lines}>
+      <Rows {...shown} query={query} toggle={toggle} onSwitch={switchTo} />
+    </ProductPictures>
   );
 }

@@ -32,7 +32,9 @@ export function useConfirmReceipt(): (count: Count) => Promise<void> {
       missing.length + differences.length === 0 ||
       (await confirm({
         title: t('receiving.confirm.title'),
-        message: t('receiving.confirm.message'),
+        message: t('receiving.confirm.message', {
+          delivery: count.delivery.number,
+        }),
         content: (
           <DifferenceSummary missing={missing} differences={differences} />
         ),

@@ -8,7 +8,6 @@ import {
 } from '@outlet-link/domain';
 
 import { notifyFailure } from '@/components';
-import { deliveryDetail } from '@/data/deliveries';
 import { type DataQuery, useAccount, useData } from '@/data/hooks';
 import {
   type LineEntries,
@@ -16,6 +15,8 @@ import {
   saveEntries,
   tally,
 } from '@/data/tally';
+
+import { useHeldDelivery } from './useHeldDelivery';
 
 export interface Count {
   delivery: Delivery;
@@ -29,7 +30,7 @@ export function useCount(deliveryId: string): {
   enter(productId: string, entry: LineEntry): void;
 } {
   const account = useAccount();
-  const detail = useData(deliveryDetail(deliveryId));
+  const detail = useHeldDelivery(deliveryId);
   const { data: counted } = useData(tally);
   const { data: saved } = useData(savedEntries(deliveryId));
   const [edited, setEdited] = useState<LineEntries>();
@@ -52,7 +53,6 @@ export function useCount(deliveryId: string): {
       ...detail,
       data,
       offline: detail.offline && !delivery,
-      staleNote: undefined,
     },
     enter(productId, entry) {
       const next = { ...entries, [productId]: entry };

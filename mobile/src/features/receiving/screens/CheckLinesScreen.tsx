@@ -24,6 +24,7 @@ import {
   Text,
 } from '@/components';
 import { folded } from '@/data/core/catalogueSync';
+import { ProductPictures } from '@/features/lines';
 import { ScanProductButton } from '@/features/scanning';
 import type { ScreenProps } from '@/routes';
 
@@ -119,7 +120,10 @@ export function CheckLinesScreen({
     return (
       <Notice
         tone="warning"
-        title={t('receiving.check.unscanned', { count: missing.length })}
+        title={t('receiving.check.unscanned', {
+          count: missing.length,
+          delivery: delivery.number,
+        })}
         message={t(contentsKey(missing))}
         actions={[
           {
@@ -134,67 +138,69 @@ export function CheckLinesScreen({
   const lineOf = (id: string) => lines?.find(line => line.productId === id);
   const searching = search !== undefined;
   return (
-    <ListPage
-      ref={list}
-      title={t('receiving.check.title')}
-      query={query}
-      actions={
-        <IconButton
-          icon={searching ? 'close' : 'magnify'}
-          label={t(`receiving.check.${searching ? 'closeSearch' : 'search'}`)}
-          onPress={() => searchFor(searching ? undefined : '')}
-        />
-      }
-      toolbar={
-        searching && (
-          <SearchBox
-            autoFocus
-            label={t('receiving.check.searchBox')}
-            value={search}
-            onChangeText={searchFor}
-            trailing={
-              <ScanProductButton
-                refusalOf={({ id, name }) =>
-                  lineOf(id)
-                    ? undefined
-                    : t('receiving.check.notOnDelivery', { name })
-                }
-                onProduct={({ id }) => reveal(lineOf(id))}
-              />
-            }
+    <ProductPictures lines={query.data?.delivery.lines}>
+      <ListPage
+        ref={list}
+        title={t('receiving.check.title')}
+        query={query}
+        actions={
+          <IconButton
+            icon={searching ? 'close' : 'magnify'}
+            label={t(`receiving.check.${searching ? 'closeSearch' : 'search'}`)}
+            onPress={() => searchFor(searching ? undefined : '')}
           />
-        )
-      }
-      above={head}
-      sections={sections}
-      keyOf={line => line.productId}
-      renderItem={line =>
-        line.productId === open?.productId ? (
-          <CountEditor
-            line={line}
-            onChange={entry => enter(line.productId, entry)}
-            onClose={() => setOpen(undefined)}
-          />
-        ) : (
-          <LineCounts line={line} onPress={openLine} />
-        )
-      }
-      empty={{
-        icon: 'magnify',
-        title: t('receiving.check.noMatches'),
-        message: t('receiving.check.noMatchesHelp'),
-      }}
-      footer={count =>
-        canBeReceived(count.delivery) && (
-          <Button
-            label={t('receiving.check.confirm')}
-            onPress={() => {
-              const faulty = count.lines.find(({ fault }) => fault);
-              return faulty ? reveal(faulty) : confirmReceipt(count);
-            }}
-          />
-        )
-      }
-    />
+        }
+        toolbar={
+          searching && (
+            <SearchBox
+              autoFocus
+              label={t('receiving.check.searchBox')}
+              value={search}
+              onChangeText={searchFor}
+              trailing={
+                <ScanProductButton
+                  refusalOf={({ id, name }) =>
+                    lineOf(id)
+                      ? undefined
+                      : t('receiving.check.notOnDelivery', { name })
+                  }
+                  onProduct={({ id }) => reveal(lineOf(id))}
+                />
+              }
+            />
+          )
+        }
+        above={head}
+        sections={sections}
+        keyOf={line => line.productId}
+        renderItem={line =>
+          line.productId === open?.productId ? (
+            <CountEditor
+              line={line}
+              onChange={entry => enter(line.productId, entry)}
+              onClose={() => setOpen(undefined)}
+            />
+          ) : (
+            <LineCounts line={line} onPress={openLine} />
+          )
+        }
+        empty={{
+          icon: 'magnify',
+          title: t('receiving.check.noMatches'),
+          message: t('receiving.check.noMatchesHelp'),
+        }}
+        footer={count =>
+          canBeReceived(count.delivery) && (
+            <Button
+              label={t('receiving.check.confirm')}
+              onPress={() => {
+                const faulty = count.lines.find(({ fault }) => fault);
+                return faulty ? reveal(faulty) : confirmReceipt(count);
+              }}
+            />
+          )
+        }
+      />
+    </ProductPictures>
   );
 }

@@ -5,6 +5,7 @@ import { isDifference } from '@outlet-link/domain';
 import { ListPage, StatusChip } from '@/components';
 import { useData } from '@/data/hooks';
 import { receiptDetail, type ShownReceipt } from '@/data/receipts';
+import { ProductPictures } from '@/features/lines';
 import type { ScreenProps } from '@/routes';
 
 import { LineCounts } from '../components/LineCounts';
@@ -20,14 +21,16 @@ export function ReceiptScreen({ route }: ScreenProps<'Receipt'>) {
   const { t } = useTranslation();
   const query = useData(receiptDetail(route.params.id));
   return (
-    <ListPage
-      title={query.data?.number ?? t('receiving.receipt.title')}
-      query={query}
-      actions={receipt => <StatusChip status={statusOf(receipt)} />}
-      above={receipt => <ReceiptHead receipt={receipt} />}
-      sections={({ lines }) => lineSections(lines, isDifference, t)}
-      keyOf={line => line.productId}
-      renderItem={line => <LineCounts line={line} />}
-    />
+    <ProductPictures lines={query.data?.lines}>
+      <ListPage
+        title={query.data?.number ?? t('receiving.receipt.title')}
+        query={query}
+        actions={receipt => <StatusChip status={statusOf(receipt)} />}
+        above={receipt => <ReceiptHead receipt={receipt} />}
+        sections={({ lines }) => lineSections(lines, isDifference, t)}
+        keyOf={line => line.productId}
+        renderItem={line => <LineCounts line={line} />}
+      />
+    </ProductPictures>
   );
 }

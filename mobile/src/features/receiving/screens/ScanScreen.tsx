@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, GroupedList, Page, SideBySide } from '@/components';
@@ -21,7 +22,12 @@ export function ScanScreen({
   const { data: counted } = useData(tally);
   const { scanner, openId, switchTo } = useDeliveryScanner(known, route.params);
   const open = known.find(({ id }) => id === openId);
-  const flags = counted?.flags.filter(({ under }) => under === openId) ?? [];
+  const allFlags = counted?.flags;
+  // A doubtful code read before any delivery was open stays in sight.
+  const flags = useMemo(
+    () => allFlags?.filter(({ under }) => !under || under === openId) ?? [],
+    [allFlags, openId],
+  );
 
   return (
     <Page
