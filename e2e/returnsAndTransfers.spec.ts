@@ -2,7 +2,13 @@ import { readFile } from 'node:fs/promises';
 
 import { api } from '@outlet-link/domain';
 
-import { morning, pizza, spaghetti } from '../packages/server/test/ordering';
+import {
+  morning,
+  pizza,
+  placeOrder,
+  setLine,
+  spaghetti,
+} from '../packages/server/test/ordering';
 import {
   addLine,
   button,
@@ -144,12 +150,25 @@ test('A manager receives a transfer that is sent to their DC', async ({
   const { pallets } = await backOffice.call(api.planDelivery, {
     body: { toId: id, pallets: [{}] },
   });
+  const outbound = await placeOrder(
+    server.as('hill@example.com'),
+    [await setLine(server, spaghetti, 1)],
+    'grocery',
+  );
+  await backOffice.call(api.planDelivery, {
+    body: { orderId: outbound.id, pallets: [{ qrCode: 'WMS-4711' }] },
+  });
   const manager = await phoneOf('manager@example.com');
+  async function enter(code: string) {
+    await manager.getByRole('textbox').fill(code);
+    await manager.keyboard.press('Enter');
+  }
   await goTo(manager, 'Transfers');
   await tap(manager, /TO-7/);
   await tap(manager, 'Receive');
-  await manager.getByRole('textbox').fill(pallets[0].qrCode);
-  await manager.keyboard.press('Enter');
+  await enter('WMS-4711');
+  await expect(shown(manager, 'Not for this outlet').first()).toBeVisible();
+  await enter(pallets[0].qrCode);
   await tap(manager, 'Check lines');
   await tap(manager, 'Confirm receipt');
   await expect
