@@ -152,7 +152,7 @@ test('A manager receives a transfer that is sent to their DC', async ({
   });
   const outbound = await placeOrder(
     server.as('hill@example.com'),
-    [await setLine(server, spaghetti, 1)],
+    [await setLine(server, spaghetti, 4)],
     'grocery',
   );
   await backOffice.call(api.planDelivery, {
@@ -194,5 +194,8 @@ test('A Van Sales order mixes lines, and is listed as a purchase order and in Or
   await expectAccessible(outlet);
   await tap(outlet, listed);
   await expect(shown(outlet, '2 lines · 84 pieces')).toBeVisible();
-  await expectTimeline(outlet, [/Submitted\s+Today 10:00 · Riverside Buyer/]);
+  await expectTimeline(outlet, [
+    /Draft/,
+    /Submitted\s+Today 10:00 · Riverside Buyer/,
+  ]);
 });

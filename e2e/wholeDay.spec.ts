@@ -27,7 +27,7 @@ test('A whole day, from an order to a completed return, with three accounts', as
   const outlet = await phoneOf('riverside@example.com');
   const manager = await phoneOf('manager@example.com');
   const driver = await phoneOf('driver@example.com');
-  const orderSteps = [/Submitted\s+\w+ 13:00 · Riverside Buyer/];
+  const orderSteps = [/Draft/, /Submitted\s+\w+ 13:00 · Riverside Buyer/];
   const returnSteps = [/Requested\s+Today 06:30 · Riverside Buyer/];
   let palletCode = '';
 
