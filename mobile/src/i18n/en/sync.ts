@@ -13,10 +13,12 @@ export const sync = {
     retrying_other: '{{count, number}} items waiting – trying again soon',
     allSent: 'Everything is sent',
   },
+  notSent: 'Not sent',
   failed: 'Failed',
   failedFooter: 'What you entered stays here until you delete it.',
   inOrder: 'In order of sending',
   saved: 'Saved {{time}}',
+  stuck: 'Saved {{time}} · the server has trouble with it. Still trying.',
   heldBack: 'Waits for a failed item',
   allSentMessage:
     'What you save without signal waits here, and goes by itself.',

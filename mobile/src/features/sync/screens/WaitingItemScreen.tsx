@@ -22,7 +22,7 @@ export function WaitingItemScreen({
 
   return (
     <ListPage
-      title={t('sync.title')}
+      title={t(entry?.whole.problem ? 'sync.notSent' : 'sync.title')}
       query={query}
       above={() =>
         entry ? (

@@ -29,11 +29,15 @@ export function WaitingScreen({ navigation }: ScreenProps<'Waiting'>) {
       title={t('sync.title')}
       query={{ ...query, refresh: tryNow }}
       sections={entries => [
-        {
-          title: t('sync.failed'),
-          footer: t('sync.failedFooter'),
-          items: entries.filter(({ whole }) => whole.problem),
-        },
+        // A card each, so that no Delete seems to belong to the entry below it.
+        ...entries
+          .filter(({ whole }) => whole.problem)
+          .map((entry, position, { length }) => ({
+            title: position === 0 ? t('sync.failed') : undefined,
+            footer:
+              position === length - 1 ? t('sync.failedFooter') : undefined,
+            items: [entry],
+          })),
         {
           title: t('sync.inOrder'),
           items: entries.filter(({ whole }) => !whole.problem),
@@ -41,7 +45,7 @@ export function WaitingScreen({ navigation }: ScreenProps<'Waiting'>) {
       ]}
       keyOf={({ whole }) => String(whole.seq)}
       renderItem={entry => {
-        const { seq, problem } = entry.whole;
+        const { seq, problem, stuck } = entry.whole;
         return (
           <>
             <EntryRow
@@ -49,7 +53,7 @@ export function WaitingScreen({ navigation }: ScreenProps<'Waiting'>) {
               time={time}
               onPress={() => navigation.navigate('WaitingItem', { seq })}
             />
-            {problem && <EntryActions key={seq} entry={entry} />}
+            {(problem || stuck) && <EntryActions key={seq} entry={entry} />}
           </>
         );
       }}

@@ -12,7 +12,8 @@ export function WriteOffScreen({ navigation, route }: ScreenProps<'WriteOff'>) {
   const time = useTime();
   const query = useData(writeOffDetail(route.params.id));
   const sentPhoto = usePhoto(query.data?.photoPath, 'full');
-  const unsentPhoto = useData(waitingPhoto(query.data?.outboxSeq)).data;
+  const seq = query.data?.outboxSeq;
+  const unsentPhoto = useData(waitingPhoto(seq)).data;
   const photo = sentPhoto ?? unsentPhoto;
 
   return (
@@ -21,12 +22,12 @@ export function WriteOffScreen({ navigation, route }: ScreenProps<'WriteOff'>) {
       query={query}
       above={({ reason, note, location, createdAt, createdByName, unsent }) => (
         <Section>
-          {unsent && (
+          {unsent && seq !== undefined && (
             <Row
               label={t('common.status')}
               value={<StatusChip status={unsent} />}
               chevron
-              onPress={() => navigation.navigate('Waiting')}
+              onPress={() => navigation.navigate('WaitingItem', { seq })}
             />
           )}
           <Row

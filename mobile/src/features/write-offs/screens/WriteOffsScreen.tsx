@@ -28,7 +28,10 @@ export function WriteOffsScreen({ navigation }: ScreenProps<'WriteOffs'>) {
             .join(' · ')}
           detail={[
             ...(isOutlet ? [] : [location.name]),
-            `${time.moment(writeOff.createdAt)} · ${totalsText(writeOff)}`,
+            // Beside a chip, one line would break between a number and its word.
+            [time.moment(writeOff.createdAt), totalsText(writeOff)].join(
+              unsent ? '\n' : ' · ',
+            ),
           ].join('\n')}
           value={unsent && <StatusChip status={unsent} />}
           chevron
