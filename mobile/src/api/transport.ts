@@ -53,6 +53,10 @@ function jsonIn(text: string): unknown {
   }
 }
 
+/** When the signal goes during a body, Expo's fetch on Android resolves with the part that came. */
+const cutShort = (): NoAnswer =>
+  new NoAnswer('unreachable', 'A reply was cut short');
+
 /** Sorts a reply that is not a success into a refusal or a reason to try again. */
 function failureOf(response: Response, text: string): Refusal | NoAnswer {
   const { status } = response;
@@ -110,9 +114,15 @@ export class Transport {
     const text = typeof content === 'string' ? content : '';
     if (ours && response.status === 304 && options.etag) return answer;
     if (!ours || !response.ok) throw failureOf(response, text);
-    if (endpoint.produces) return { ...answer, data: content as ReplyOf<E> };
+    if (endpoint.produces) {
+      const promised = Number(response.headers.get('content-length'));
+      if (content.length < promised) throw cutShort();
+      return { ...answer, data: content as ReplyOf<E> };
+    }
     if (!endpoint.reply) return answer;
-    const reply = endpoint.reply.safeParse(jsonIn(text));
+    const json = jsonIn(text);
+    if (json === undefined) throw cutShort();
+    const reply = endpoint.reply.safeParse(json);
     if (reply.success) return { ...answer, data: reply.data as ReplyOf<E> };
     throw new NoAnswer('server_error', 'A reply of the wrong shape');
   }

@@ -91,11 +91,12 @@ export const returnForm: UnsentForm<ReturnFields> = unsentForm('return');
 
 /** Null drops it. */
 export function keepReturnForm(
-  { db, scope }: Account,
+  { db, outbox, scope }: Account,
   fields: ReturnFields | null,
 ): Promise<void> {
-  return db.write(tx =>
-    fields ? returnForm.keep(tx, scope, fields) : returnForm.clear(tx, scope),
+  if (!fields) return db.write(tx => returnForm.clear(tx, scope));
+  return outbox.unlessSaved(returnKey(fields), tx =>
+    returnForm.keep(tx, scope, fields),
   );
 }
 

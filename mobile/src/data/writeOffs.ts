@@ -39,9 +39,11 @@ export interface NewWriteOff {
   lines: Line[];
 }
 
+const writeOffKey = ({ id }: { id: string }): string => `write-off/${id}`;
+
 export const newWriteOffs: WriteKind<NewWriteOff & { photoPath?: string }> = {
   name: 'write-off',
-  documentKey: ({ id }) => `write-off/${id}`,
+  documentKey: writeOffKey,
   once: true,
   steps: [
     step(api.uploadPhoto, {
@@ -151,11 +153,11 @@ export const halfFilledWriteOff = localSource<WriteOffForm>(
 
 /** A `photo` left out stays as it is; null removes it. */
 export function keepHalfFilled(
-  { db, scope }: Account,
+  { outbox, scope }: Account,
   fields: WriteOffFields,
   photo?: Uint8Array | null,
 ): Promise<void> {
-  return db.write(async tx => {
+  return outbox.unlessSaved(writeOffKey(fields), async tx => {
     await keptFields.keep(tx, scope, fields);
     if (photo) await keptPhoto.keep(tx, scope, fromByteArray(photo));
     if (photo === null) await keptPhoto.clear(tx, scope);

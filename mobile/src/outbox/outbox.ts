@@ -1,6 +1,7 @@
 import { NoAnswer, Refusal } from '@/api/errors';
 import type { Transaction } from '@/db/database';
 
+import { isPhotoRefused } from './retryPolicy';
 import { Sender, type SenderParts } from './sender';
 import type { OutboxStore } from './store';
 import type { OutboxItem, WriteKind } from './writeKind';
@@ -36,6 +37,20 @@ export class Outbox {
     if (waits.length > 0) this.sender.wake(Math.min(...waits));
   }
 
+  /**
+   * For keeping a half-filled form. A key press can land just after Save, and
+   * a form brought back with a saved document's id would be saved in vain.
+   */
+  unlessSaved(
+    documentKey: string,
+    keep: (tx: Transaction) => Promise<void>,
+  ): Promise<void> {
+    return this.parts.db.write(async tx => {
+      const saved = await this.store.ofDocument(tx, documentKey);
+      if (saved.length === 0) await keep(tx);
+    });
+  }
+
   /** Sends now, and rejects with the cause if anything of this document is left. */
   async flush(documentKey: string): Promise<void> {
     const unsent = async () =>
@@ -55,14 +70,16 @@ export class Outbox {
     await this.sender.drain();
   }
 
-  /** Sends a refused item again from its first step, with another photo or none. */
+  /** Sends an item whose photo was the trouble again from its first step, with another photo or none. */
   async replacePhoto(
     item: OutboxItem,
     photo: Uint8Array | null,
   ): Promise<void> {
     await this.parts.db.write(async tx => {
       const current = await this.store.find(tx, item.seq);
-      if (current?.problem) await this.store.restart(tx, item, photo);
+      if (current && isPhotoRefused(current)) {
+        await this.store.restart(tx, item, photo);
+      }
     });
     await this.sender.drain();
   }

@@ -48,9 +48,11 @@ const photoCodes: readonly string[] = [
   'photo_missing',
 ] satisfies ProblemCode[];
 
-/** The item could still go with another photo, or with none. */
-export function isPhotoRefused({ hasPhoto, problem }: OutboxItem): boolean {
-  return hasPhoto && photoCodes.includes(problem?.code ?? '');
+/** The item could still go with another photo, or with none. An upload is always the first step. */
+export function isPhotoRefused(item: OutboxItem): boolean {
+  const { hasPhoto, problem, stuck, step } = item;
+  if (!hasPhoto) return false;
+  return problem ? photoCodes.includes(problem.code) : stuck && step === 0;
 }
 
 /** Doubles with each failure. The jitter keeps a chain's phones from all returning at once. */

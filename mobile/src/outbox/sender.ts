@@ -11,9 +11,7 @@ import type { OutboxStore, QueuedItem } from './store';
 
 const uploadPatience = 8;
 
-export type PhotoForm = (
-  bytes: Uint8Array,
-) => Promise<{ form: FormData; release(): void }>;
+export type PhotoForm = (bytes: Uint8Array) => FormData;
 
 /** `stalled`: something that could go was left behind, and will be tried again. */
 export type SenderStatus = 'idle' | 'sending' | 'stalled';
@@ -24,7 +22,7 @@ export interface SenderParts {
   client: Client;
   photoForm: PhotoForm;
   log: Log;
-  isOffline(): boolean;
+  inContact(): boolean;
   onStatus(status: SenderStatus): void;
   /** The server took or refused something, so stored lists may be behind. */
   onProgress(): void;
@@ -32,8 +30,9 @@ export interface SenderParts {
 
 const labelOf = ({ kind, seq }: QueuedItem): string => `${kind} #${seq}`;
 
-/** What one item means for those behind it. */
-type Outcome = 'sent' | 'holds_document' | 'holds_queue';
+/** What became of one item, and so of those behind it. */
+type Outcome =
+  'sent' | 'deleted' | 'refused' | 'holds_document' | 'holds_queue';
 
 /** Sends one account's items, one at a time, in the order in which they were saved. */
 export class Sender {
@@ -84,7 +83,7 @@ export class Sender {
   }
 
   private async sendInOrder(): Promise<void> {
-    const { db, store, client, log, isOffline, onStatus, onProgress } =
+    const { db, store, client, log, inContact, onStatus, onProgress } =
       this.parts;
     const held = new Set<string>();
     const sent: string[] = [];
@@ -100,13 +99,13 @@ export class Sender {
       // A save made during this pass is still gathering more.
       if (this.wakeTimer && store.kindOf(item).gatherMs && !item.frozen) break;
       // An attempt freezes an item and leaves its outcome in doubt, so none is made in vain.
-      if (isOffline()) await client.call(api.health, {});
+      if (!inContact()) await client.call(api.health, {});
       onStatus('sending');
       const outcome = await this.sendItem(item);
       if (outcome === 'holds_queue') break;
-      if (outcome === 'holds_document') held.add(document);
       if (outcome === 'sent') sent.push(labelOf(item));
-      progressed ||= !this.lastError;
+      else if (outcome !== 'deleted') held.add(document);
+      progressed ||= outcome === 'sent' || outcome === 'refused';
     }
     // One line for a whole backlog, which would otherwise flush the log.
     if (sent.length > 3) log(`Sent ${sent.length} items, up to ${sent.at(-1)}`);
@@ -118,14 +117,13 @@ export class Sender {
     const { db, store, log } = this.parts;
     const label = labelOf(item);
     try {
-      while (await this.sendStep(item.seq));
-      return 'sent';
+      return await this.sendSteps(item.seq);
     } catch (error) {
       const verdict = verdictOn(error);
       if (verdict.action === 'fail') {
         await db.write(tx => store.refuse(tx, item, verdict.problem));
         log(`Refused ${label}: ${verdict.problem.code}`);
-        return 'holds_document';
+        return 'refused';
       }
       this.lastError = error;
       if (verdict.action === 'pause') return 'holds_queue';
@@ -147,21 +145,32 @@ export class Sender {
     }, forMs);
   }
 
-  /** Resolves to whether the item has more steps. */
-  private async sendStep(seq: number): Promise<boolean> {
-    const { db, store } = this.parts;
-    const claimed = await db.write(tx => this.claimStep(tx, seq));
-    if (!claimed) return false;
+  private async sendSteps(seq: number): Promise<'sent' | 'deleted'> {
+    const { db, store, client, photoForm } = this.parts;
+    for (;;) {
+      const claimed = await db.write(tx => this.claimStep(tx, seq));
+      if (!claimed) return 'deleted';
 
-    const { item, step, photo, request, isLast } = claimed;
-    const reply = await this.post(step.endpoint, request, item, photo);
-    if (this.stopped) throw new Superseded();
-    await db.write(async tx => {
-      const payload = await step.record(tx, reply, item);
-      if (isLast) await store.remove(tx, item);
-      else await store.advance(tx, item, payload ?? item.payload);
-    });
-    return !isLast;
+      const { item, step, photo, request, isLast } = claimed;
+      const reply = await client.call(
+        step.endpoint,
+        request as RequestOf<Endpoint>,
+        {
+          idempotencyKey: `${item.operationId}-${item.step}`,
+          ...(photo && { form: photoForm(photo), patience: uploadPatience }),
+        },
+      );
+      if (this.stopped) throw new Superseded();
+      await db.write(async tx => {
+        const payload = await step.record(tx, reply, item);
+        if (isLast) return store.remove(tx, item);
+        // Its author may have given it another photo meanwhile, which starts it again.
+        const current = await store.find(tx, seq);
+        if (current?.operationId !== item.operationId) return;
+        await store.advance(tx, item, payload ?? item.payload);
+      });
+      if (isLast) return 'sent';
+    }
   }
 
   /** Reads the item again under the lock: a save may have merged into it, or its author deleted it. */
@@ -179,27 +188,5 @@ export class Sender {
     const photo = step.sendsPhoto ? await store.photoOf(tx, seq) : null;
     const request = await store.beginAttempt(tx, item, step.request(item));
     return { item, step, photo, request, isLast: step === steps.at(-1) };
-  }
-
-  private async post(
-    endpoint: Endpoint,
-    request: unknown,
-    item: QueuedItem,
-    photo: Uint8Array | null,
-  ): Promise<void> {
-    const upload = photo && (await this.parts.photoForm(photo));
-    try {
-      return await this.parts.client.call(
-        endpoint,
-        request as RequestOf<Endpoint>,
-        {
-          idempotencyKey: `${item.operationId}-${item.step}`,
-          form: upload?.form,
-          patience: upload ? uploadPatience : 1,
-        },
-      );
-    } finally {
-      upload?.release();
-    }
   }
 }

@@ -2,6 +2,7 @@ import type { Problem } from '@outlet-link/domain';
 
 import type { Reader, SqlValue, Transaction } from '@/db/database';
 
+import { serverErrorsBeforePassing } from './retryPolicy';
 import type { OutboxItem, WriteKind } from './writeKind';
 
 export const outboxTopic = 'outbox';
@@ -28,7 +29,7 @@ export interface OutboxCounts {
 
 interface Row extends Omit<
   QueuedItem<string>,
-  'problem' | 'hasPhoto' | 'frozen' | 'mayHaveArrived'
+  'problem' | 'hasPhoto' | 'frozen' | 'stuck' | 'mayHaveArrived'
 > {
   format: number;
   problem: string | null;
@@ -173,7 +174,7 @@ export class OutboxStore {
     return this.rewrite(tx, item, payload, assignments, item.step + 1);
   }
 
-  /** Starts a refused item again as a new operation, with another photo or none. */
+  /** Starts an item again as a new operation, with another photo or none. */
   restart(
     tx: Transaction,
     item: OutboxItem,
@@ -275,6 +276,7 @@ export class OutboxStore {
         problem: row.problem ? (JSON.parse(row.problem) as Problem) : null,
         hasPhoto: row.hasPhoto === 1,
         frozen: row.frozen === 1,
+        stuck: row.serverErrors >= serverErrorsBeforePassing,
         mayHaveArrived: unanswered > 0 && row.step === steps.length - 1,
       };
     });

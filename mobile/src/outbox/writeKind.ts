@@ -24,6 +24,8 @@ export interface OutboxItem<Payload = unknown> {
   step: number;
   /** Set once the server has refused it. It then waits for Retry or Delete. */
   problem: Problem | null;
+  /** The server keeps failing on it, without refusing it. It is still retried. */
+  stuck: boolean;
   /** Its last step was sent and not answered, so the server may have it. */
   mayHaveArrived: boolean;
 }

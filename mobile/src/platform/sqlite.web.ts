@@ -34,6 +34,8 @@ function claimStorage(): Promise<void> {
 export async function openSqlite(): Promise<Connection> {
   if (!window.isSecureContext) throw new StorageUnavailable('insecure_context');
   if (!holdsLock) await claimStorage();
+  // Otherwise a browser that is short of space may clear the outbox unasked.
+  void navigator.storage.persist();
   const database = await openDatabaseAsync(databaseName);
   // There is no shared memory here, and without this SQLite quietly refuses WAL.
   await database.execAsync('PRAGMA locking_mode = EXCLUSIVE');

@@ -1,24 +1,15 @@
-import { File, Paths } from 'expo-file-system';
-
-import { newId } from './ids';
-
 /**
- * A multipart body for a JPEG. Expo's fetch sends files, not `{ uri }` parts,
- * so the bytes pass through the cache folder until `release` is called.
+ * A multipart body for a JPEG. React Native's Blob cannot hold bytes, but Expo's
+ * fetch reads any part that has `bytes()`. A temporary file would keep a full
+ * phone from sending the very photos that fill it.
  */
-export async function photoForm(
-  bytes: Uint8Array,
-): Promise<{ form: FormData; release(): void }> {
-  const file = new File(Paths.cache, `${newId()}.jpg`);
-  file.create();
-  file.write(bytes);
-  const form = new FormData();
-  form.append('file', file);
-  return {
-    form,
-    release() {
-      // The system may have emptied the cache meanwhile.
-      if (file.exists) file.delete();
-    },
+export function photoForm(bytes: Uint8Array): FormData {
+  const photo = {
+    name: 'photo.jpg',
+    type: 'image/jpeg',
+    bytes: async () => bytes,
   };
+  const form = new FormData();
+  form.append('file', photo as unknown as Blob);
+  return form;
 }

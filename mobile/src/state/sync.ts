@@ -7,6 +7,8 @@ import { session } from './session';
 export interface SyncState {
   /** The last request got no reply from our server, or the phone has since lost its network. */
   offline: boolean;
+  /** The last request was answered. Just after a start, neither this nor `offline` holds. */
+  inContact: boolean;
   sending: boolean;
   /** The queue has been held up and has not caught up since. An ordinary save never sets this. */
   behind: boolean;
@@ -17,6 +19,7 @@ export interface SyncState {
 
 const initialState: SyncState = {
   offline: false,
+  inContact: false,
   sending: false,
   behind: false,
   lastContactAt: null,
@@ -29,6 +32,7 @@ export const sync = createSlice({
   reducers: {
     contactMade(state, { payload }: PayloadAction<number>) {
       state.offline = false;
+      state.inContact = true;
       state.lastContactAt = payload;
     },
     releaseReady(state) {
@@ -36,6 +40,7 @@ export const sync = createSlice({
     },
     contactLost(state) {
       state.offline = true;
+      state.inContact = false;
     },
     senderChanged(state, { payload }: PayloadAction<SenderStatus>) {
       state.sending = payload === 'sending';

@@ -10,7 +10,6 @@ import { secureStore } from '@/platform/secureStore';
 import { photoForm } from '@/platform/upload';
 
 const mockKeystore = new Map();
-const mockFiles = new Map();
 
 // The preset mocks away Expo's patch of FormData, which a phone has.
 jest.unmock('expo/src/winter/FormData');
@@ -30,25 +29,6 @@ jest.mock('react-native', () => {
   return native;
 });
 
-jest.mock('expo-file-system', () => ({
-  Paths: { cache: 'cache' },
-  File: class {
-    type = 'image/jpeg';
-    constructor(_folder, name) {
-      this.name = name;
-    }
-    get exists() {
-      return mockFiles.has(this.name);
-    }
-    create = () => mockFiles.set(this.name, new Uint8Array());
-    write = bytes => mockFiles.set(this.name, bytes);
-    bytes = async () => mockFiles.get(this.name);
-    delete() {
-      if (!mockFiles.delete(this.name)) throw new Error('No such file');
-    }
-  },
-}));
-
 test('the keystore holds one value, for this device only', async () => {
   expect(await secureStore.read()).toBeNull();
   await secureStore.write('first');
@@ -61,19 +41,14 @@ test('the keystore holds one value, for this device only', async () => {
   expect(await secureStore.read()).toBeNull();
 });
 
-test("Expo's fetch can encode a photo's form, and its file is then removed", async () => {
+test("Expo's fetch can encode a photo's form", async () => {
   installFormDataPatch(NativeFormData);
   global.FormData = NativeFormData;
-  const { form, release } = await photoForm(
-    new TextEncoder().encode('JPEG bytes'),
-  );
+  const form = photoForm(new TextEncoder().encode('JPEG bytes'));
   const { body } = await convertFormDataAsync(form);
   expect(Buffer.from(body).toString()).toMatch(
     /name="file"; filename="[\w-]+\.jpg"\r\ncontent-type: image\/jpeg\r\n\r\nJPEG bytes\r\n/,
   );
-  release();
-  expect(mockFiles.size).toBe(0);
-  expect(release).not.toThrow();
 });
 
 test('the connection is probed at our server, and counts as up while unknown', () => {

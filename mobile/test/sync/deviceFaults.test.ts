@@ -8,6 +8,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { api } from '@outlet-link/domain';
 
 import { draftOf } from '@/data/drafts';
+import { keepReturnForm, requestReturn, returnForm } from '@/data/returnWrites';
 import { keptScans } from '@/data/scans';
 import { standingSources } from '@/data/standingSources';
 import { syncLog } from '@/data/waitingItems';
@@ -143,6 +144,22 @@ test('fault 7: the photo is in the database, so it uploads after the app’s fol
   });
   const { dominant } = await sharp(bytes).stats();
   expect(dominant).toMatchObject({ r: 8, g: 8, b: 248 });
+});
+
+test('a key press that lands just after Save does not bring the form back, to be saved in vain', async () => {
+  const { phone } = await atOutlet();
+  const { account } = phone;
+  const made = writeOffOf(await productOn(phone, pizza), 'thawe');
+  const lines = made.lines.map(line => ({ ...line, reason: 'excess' }));
+  const sentBack = { ...made, kind: 'to_dc', lines, reasons: {} };
+  await Promise.all([
+    saveWriteOff(account, made, null),
+    keepHalfFilled(account, { ...made, note: 'thawed' }),
+    requestReturn(account, sentBack),
+    keepReturnForm(account, { ...sentBack, note: 'thawed' }),
+  ]);
+  expect((await phone.read(halfFilledWriteOff)).fields).toBeNull();
+  expect(await phone.read(returnForm)).toBeNull();
 });
 
 test('fault 18: on a full disk a save fails with a clear error and keeps the form', async () => {

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { api } from '@outlet-link/domain';
 
 import { requestReturn } from '@/data/returnWrites';
-import { waitingEntries } from '@/data/waitingItems';
+import { syncLog, waitingEntries } from '@/data/waitingItems';
 import { saveWriteOff, writeOffList } from '@/data/writeOffs';
 import { isPhotoRefused } from '@/outbox/retryPolicy';
 
@@ -146,7 +146,11 @@ test.each([200, 302, 401, 403])(
 );
 
 test('fault 6: a silent socket on a phone that looks online raises the banner, and the queue drains unaided', async () => {
-  const { outlet, phone } = await atOutlet({ timeoutMs: 1_500 });
+  const device = {};
+  const { outlet, phone } = await atOutlet(device);
+  // Only from here on: signing in on a busy machine can take longer.
+  device.timeoutMs = 1_500;
+  await phone.restart();
   const silence = server.faults.inject('timeout', { times: Infinity });
   await writeOff(phone, 'A');
   await writeOff(phone, 'B');
@@ -252,6 +256,57 @@ test('an item saved with no signal is never attempted, so deleting it is certain
   expect(await outlet.notes()).toEqual([]);
 });
 
+test('a cold start with no signal attempts nothing either', async () => {
+  const { phone } = await atOutlet();
+  await queueOffline(phone, 'mistake');
+  await phone.restart();
+  await phone.send();
+  expect(await phone.outbox()).toMatchObject([{ mayHaveArrived: false }]);
+});
+
+test('an item deleted while its photo uploads is never posted, nor logged as sent', async () => {
+  const { outlet, phone } = await atOutlet();
+  const held = server.faults.inject('hold-reply', { on: api.uploadPhoto });
+  await writeOff(phone, 'mistake', await photoOf('red'));
+  await held.reached;
+  expect(await phone.account.outbox.delete(await phone.outbox())).toBe(false);
+  held.clear();
+  await phone.send();
+  expect(await outlet.notes()).toEqual([]);
+  expect(await phone.read(syncLog)).toMatchObject([
+    { message: 'Deleted write-off #1' },
+  ]);
+});
+
+// Expo's fetch on Android resolves with the part of a body that came before the signal went.
+test('a reply that is cut short is lost signal, so nothing passes its item', async () => {
+  const { outlet, phone } = await atOutlet();
+  await queueOffline(phone, 'A', 'B');
+  phone.network = async (url, init) => {
+    const whole = await fetch(url, init);
+    if (!url.endsWith('/write-offs')) return whole;
+    return new Response((await whole.text()).slice(0, 40), whole);
+  };
+  for (let pass = 0; pass < 6; pass++) await reconnect(phone);
+  expect(await outlet.notes()).toEqual(['A']);
+  expect(phone.state.sync).toMatchObject({ behind: true });
+});
+
+test('a file that is cut short is not taken for whole', async () => {
+  const { outlet, phone } = await atOutlet();
+  await writeOff(phone, 'with photo', await photoOf('red'));
+  await phone.send();
+  const [{ photoPath }] = await outlet.writeOffs();
+  const download = () =>
+    phone.account.client.call(api.photo, {
+      params: { name: photoPath.replace('/media/', '') },
+    });
+  const photo = await download();
+  phone.network = async (url, init) =>
+    new Response(photo.slice(0, 40), await fetch(url, init));
+  await expect(download()).rejects.toMatchObject({ silence: 'unreachable' });
+});
+
 test('other documents pass an item after its fifth 5xx, and it is never dropped', async () => {
   const { outlet, phone } = await atOutlet();
   await queueOffline(phone, 'poison', 'behind');
@@ -274,7 +329,7 @@ test('other documents pass an item after its fifth 5xx, and it is never dropped'
   expect(await outlet.notes()).toEqual(['behind', 'poison']);
 });
 
-test('a photo that a proxy turns away stays queued, and comes to let other documents pass', async () => {
+test('a photo that a proxy turns away stays queued, comes to let other documents pass, and can be left out', async () => {
   const { outlet, phone } = await atOutlet();
   phone.network = async (url, init) =>
     url.includes('/media')
@@ -284,7 +339,37 @@ test('a photo that a proxy turns away stays queued, and comes to let other docum
   await writeOff(phone, 'behind');
   for (let pass = 0; pass < 5; pass++) await phone.send();
   expect(await outlet.notes()).toEqual(['behind']);
-  expect(await phone.outbox()).toMatchObject([{ problem: null }]);
+  const [stuck] = await phone.outbox();
+  expect(stuck).toMatchObject({ problem: null, stuck: true });
+  expect(isPhotoRefused(stuck)).toBe(true);
+
+  await phone.account.outbox.replacePhoto(stuck, null);
+  expect(await outlet.notes()).toEqual(['behind', 'with photo']);
+});
+
+test('a photo replaced while it uploads gives way to the new one', async () => {
+  const { outlet, phone } = await atOutlet();
+  const errors = server.faults.inject(
+    { status: 500 },
+    { on: api.uploadPhoto, times: Infinity },
+  );
+  await writeOff(phone, 'replaced', await photoOf('red'));
+  for (let pass = 0; pass < 5; pass++) await phone.send();
+  const held = server.faults.inject('hold-reply', { on: api.uploadPhoto });
+  errors.clear();
+  void phone.send();
+  await held.reached;
+  const [first] = await outlet.uploads();
+  const [stuck] = await phone.outbox();
+  const blue = await photoOf('blue');
+  const replacing = phone.account.outbox.replacePhoto(stuck, blue);
+  expect(await phone.outbox()).toMatchObject([{ stuck: false }]);
+  held.clear();
+  await replacing;
+
+  const [{ photoPath }] = await outlet.writeOffs();
+  expect(photoPath).toMatch(/^\/media\//);
+  expect(photoPath).not.toBe(first.path);
 });
 
 test('nothing is sent while a Retry-After runs', async () => {

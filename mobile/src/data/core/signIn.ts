@@ -14,7 +14,7 @@ import type { StoredSignIn } from './storedSignIn';
 
 export interface SignInParts extends Omit<
   AccountParts,
-  'client' | 'isOffline' | 'onStatus' | 'onProgress'
+  'client' | 'inContact' | 'onStatus' | 'onProgress'
 > {
   store: AppStore;
   transport: Transport;
@@ -71,7 +71,7 @@ export class SignIn {
     this.account = openAccount(profile, {
       ...parts,
       client,
-      isOffline: () => parts.store.getState().sync.offline,
+      inContact: () => parts.store.getState().sync.inContact,
       onStatus: status =>
         parts.store.dispatch(sync.actions.senderChanged(status)),
       onProgress: () => this.poller.soon(),

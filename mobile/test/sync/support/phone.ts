@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { syncCatalogue } from '@/data/core/catalogueSync';
 import { readNow } from '@/data/core/source';
 import { Phone } from '@/data/phone';
+import { photoForm } from '@/platform/upload.web';
 
 import { openSqlite } from './sqlite';
 
@@ -78,15 +79,7 @@ export class TestPhone {
         write: alive(value => void (this.keystore = value)),
         clear: alive(() => void (this.keystore = null)),
       },
-      async photoForm(bytes) {
-        const form = new FormData();
-        form.append(
-          'file',
-          new Blob([bytes], { type: 'image/jpeg' }),
-          'photo.jpg',
-        );
-        return { form, release() {} };
-      },
+      photoForm,
       newId: randomUUID,
       now: () => Date.now() + this.clockErrorMs,
       ...this.device,

@@ -26,7 +26,9 @@ export function EntryRow({ entry, time, onPress }: Props) {
         ...documentEmblems[emblem],
         detail: heldBack
           ? t('sync.heldBack')
-          : t('sync.saved', { time: time.recent(whole.savedAt) }),
+          : t(whole.stuck ? 'sync.stuck' : 'sync.saved', {
+              time: time.recent(whole.savedAt),
+            }),
       };
   return <Row {...look} label={title} chevron={!!onPress} onPress={onPress} />;
 }
