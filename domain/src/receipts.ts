@@ -18,7 +18,6 @@ export const receiptCount = z
     path: ['damagedQty'],
     message: 'More damaged than received: received includes damaged',
   });
-export type ReceiptCount = z.infer<typeof receiptCount>;
 
 export const receiptInput = authored.extend({
   id,

@@ -7,7 +7,6 @@ import { returnStatus, statusEvent } from './status';
 
 export const returnKinds = ['outlet', 'to_dc'] as const;
 export const returnKind = z.enum(returnKinds);
-export type ReturnKind = z.infer<typeof returnKind>;
 
 export const returnReasons = [
   'damaged',

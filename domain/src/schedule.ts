@@ -38,7 +38,6 @@ export const lineSchedule = z.object({
   /** Those that close in the next 21 days (at least one), soonest first. */
   windows: z.array(deliveryWindow),
 });
-export type LineSchedule = z.infer<typeof lineSchedule>;
 
 export const schedule = z.object({
   /** Left out of the ETag, so that an unchanged schedule answers 304. */

@@ -1,6 +1,5 @@
 export const account = {
   title: 'Account',
-  name: 'Name',
   email: 'Email',
   password: 'Password',
   role: 'Role',

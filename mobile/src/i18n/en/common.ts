@@ -1,7 +1,6 @@
 export const common = {
   appName: 'Outlet Link',
 
-  add: 'Add',
   all: 'All',
   back: 'Back',
   cancel: 'Cancel',
@@ -11,7 +10,6 @@ export const common = {
   menu: 'Menu',
   remove: 'Remove',
   retry: 'Retry',
-  save: 'Save',
   signOut: 'Sign out',
   undo: 'Undo',
 

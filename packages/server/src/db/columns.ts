@@ -1,6 +1,5 @@
 import { type SQL, sql } from 'drizzle-orm';
 import {
-  customType,
   type PgColumn,
   type PgSequence,
   pgSequence,
@@ -14,10 +13,6 @@ export const id = () => uuid().primaryKey().defaultRandom();
 /** A moment in time, read and written as ISO text. */
 export const instant = () =>
   timestamp({ withTimezone: true, precision: 3, mode: 'string' });
-
-export const bytes = customType<{ data: Uint8Array }>({
-  dataType: () => 'bytea',
-});
 
 const quoted = (values: readonly string[]) =>
   sql.raw(values.map(value => `'${value}'`).join(', '));
