@@ -201,6 +201,10 @@ for (const offline of [false, true]) {
       await restart(page);
       await tap(page, /1 of 2 pallets/);
     }
+    await tap(page, 'Check lines');
+    await see(page, `1 pallet of ${delivery.number} is not scanned`);
+    await tap(page, 'Scan pallets');
+    await expect(page.getByRole('textbox', { name: 'Code' })).toBeFocused();
     await tap(page, /^Open Settings/);
     await see(page, 'set Camera to Allow');
     await page.keyboard.press('Escape');

@@ -126,6 +126,19 @@ test('each verdict has its own sound and vibration, and a code in view gives it 
   }
 });
 
+test('a code that was in view when the camera stopped is a new scan later on', async () => {
+  const clock = jest.spyOn(performance, 'now').mockReturnValue(0);
+  await start();
+  await showCodes('accepted');
+  await moveApp('background');
+  await moveApp('active');
+  act(() => lastArgument(Camera).onStarted());
+  clock.mockReturnValue(5_000);
+  await showCodes('accepted');
+  clock.mockRestore();
+  expect(judge).toHaveBeenCalledTimes(2);
+});
+
 test('Android reads through the scanner package, with one list of formats for each purpose', () => {
   const {
     useCodeOutput,

@@ -46,6 +46,8 @@ function Preview({
       allowBackgroundAudioPlayback
       onStarted={() => {
         setRunning(true);
+        // iOS reports no frame without a code, so the last one seen would still count as in view.
+        onFrame([]);
         onState(device.hasTorch ? 'running_with_torch' : 'running');
       }}
       onStopped={() => setRunning(false)}

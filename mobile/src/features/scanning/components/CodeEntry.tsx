@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
@@ -53,11 +53,17 @@ export function CodeEntry({ scanner }: { scanner: Scanner }) {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
   const paddingHorizontal = useGutter();
+  const { active, field } = scanner;
+
+  // Also on coming back: a phone gives a handheld's keys only to a focused field.
+  useEffect(() => {
+    if (active) field.current?.focus();
+  }, [active, field]);
 
   function submit(code: string) {
     setTyped('');
     scanner.submit(code);
-    scanner.field.current?.focus();
+    field.current?.focus();
   }
 
   return (
@@ -66,7 +72,7 @@ export function CodeEntry({ scanner }: { scanner: Scanner }) {
         <View style={styles.line}>
           <View style={styles.field}>
             <TextField
-              ref={scanner.field}
+              ref={field}
               label={t(`scanning.${scanner.reads}.field`)}
               placeholder={t(`scanning.${scanner.reads}.example`)}
               value={typed}

@@ -46,11 +46,14 @@ interface Props {
   hint: string;
 }
 
-/** The camera or the code field, over a strip that tells what the last code was. */
+/** The camera or the code field, with a strip that tells what the last code was. */
 export function ScannerPane({ scanner, hint }: Props) {
   const { t } = useTranslation();
   const { verdict, typing, active } = scanner;
-  const height = Math.min(280, useWindowDimensions().height * 0.29);
+  const window = useWindowDimensions();
+  // Large text needs the room more: the camera reads its whole picture either way.
+  const share = window.fontScale > 1.3 ? 0.2 : 0.29;
+  const height = Math.min(280, window.height * share);
   const action = verdict?.action;
   return (
     <View>
@@ -75,7 +78,6 @@ export function ScannerPane({ scanner, hint }: Props) {
         )}
         <Target verdict={verdict} side={height * 0.7} />
       </View>
-      {typing && <CodeEntry scanner={scanner} />}
       <Banner
         solid
         tone={verdict?.signal ? tones[verdict.signal] : 'neutral'}
@@ -87,6 +89,8 @@ export function ScannerPane({ scanner, hint }: Props) {
         }
         onPress={action?.onPress}
       />
+      {/* Under the strip, so that a keyboard never hides the verdict. */}
+      {typing && <CodeEntry scanner={scanner} />}
     </View>
   );
 }
