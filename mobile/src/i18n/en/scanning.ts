@@ -1,6 +1,7 @@
 export const scanning = {
   viewfinder: 'Camera',
   typeCode: 'Type code',
+  typeHint: 'Type the code and press Enter',
   useCamera: 'Use camera',
   submit: 'Enter',
   torchOn: 'Turn the torch on',

@@ -55,6 +55,7 @@ export function ScannerPane({ scanner, hint }: Props) {
   const share = window.fontScale > 1.3 ? 0.2 : 0.29;
   const height = Math.min(280, window.height * share);
   const action = verdict?.action;
+  const idleIcon = typing ? 'keyboard-outline' : 'line-scan';
   return (
     <View>
       {active && <KeepAwake />}
@@ -81,11 +82,11 @@ export function ScannerPane({ scanner, hint }: Props) {
       <Banner
         solid
         tone={verdict?.signal ? tones[verdict.signal] : 'neutral'}
-        icon={verdict?.signal ? undefined : 'line-scan'}
+        icon={verdict?.signal ? undefined : idleIcon}
         message={
           action
             ? `${verdict.message} · ${action.label}`
-            : (verdict?.message ?? hint)
+            : (verdict?.message ?? (typing ? t('scanning.typeHint') : hint))
         }
         onPress={action?.onPress}
       />
