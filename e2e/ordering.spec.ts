@@ -147,6 +147,10 @@ for (const { name, timezoneId, clockErrorMs } of phones) {
     await page.context().setOffline(false);
 
     await button(page, 'Order again').click();
+    await expect(dialog(page, 'Add 1 line to the Frozen draft?')).toContainText(
+      `${number} is still to be delivered`,
+    );
+    await button(page, 'Add to draft').click();
     await expect(shown(page, 'Cut-off 14:00 tomorrow')).toBeVisible();
     await button(page, 'Submit order').click();
     await expect(dialog(page, 'Submit the Frozen order?')).toContainText(
@@ -226,12 +230,25 @@ test('what is typed is checked, and saved on leaving the row, the screen or the 
   await lineRow(page, pizza).click();
   await page.keyboard.type('4\n');
 
+  // The 5 was meant for the next row.
   await lineRow(page, pizza).click();
+  await page.keyboard.type('0');
+  await button(page, 'Next').click({ force: true });
+  await page.keyboard.type('5\n');
+  await expect(lineRow(page, pizza)).toContainText('Erase it to go on');
+  await page.keyboard.press('Backspace');
   await page.keyboard.type('60');
   await expect(lineRow(page, pizza)).toContainText('Enter 1 to 50 cartons');
   await expect(button(page, 'Next')).toBeDisabled();
   await lineRow(page, pudding).click();
-  await expect(shown(page, /stays at 4 cartons/)).toBeVisible();
+  // The message slides up to rest clear of the keys.
+  const keys = await page.getByRole('group', { name: 'Keypad' }).boundingBox();
+  await expect
+    .poll(async () => {
+      const toast = await shown(page, /stays at 4 cartons/).boundingBox();
+      return toast.y + toast.height;
+    })
+    .toBeLessThan(keys.y);
 
   await page.keyboard.type('20\n');
   await expect(dialog(page, '20 cartons; usually 2')).toBeVisible();
@@ -271,6 +288,15 @@ test('what is typed is checked, and saved on leaving the row, the screen or the 
   await expect(button(page, 'Done')).toBeVisible();
   await page.keyboard.type('8\n');
   await expect(shown(page, '2 lines · 120 pieces')).toBeVisible();
+
+  // A handheld scanner: the search box is ready for each code without a tap.
+  const searchBox = page.getByRole('searchbox');
+  await searchBox.focus();
+  await page.keyboard.type('9521234000013\n');
+  await expect(button(page, 'Done')).toBeVisible();
+  await page.keyboard.type('9\n');
+  await expect(shown(page, '2 lines · 132 pieces')).toBeVisible();
+  await expect(searchBox).toBeFocused();
 
   await button(page, 'Discard draft').click();
   await button(page, 'Discard').click();

@@ -13,6 +13,7 @@ import { makeStyles, size, space } from '@/theme';
 import { IconButton } from './Button';
 import { InHeader } from './Chip';
 import { Text } from './Text';
+import { BelowToasts } from './Toasts';
 
 /** What the navigator adds to the screen inside it. */
 export interface Chrome {
@@ -109,7 +110,7 @@ export function Frame({
         )}
         <View style={styles.fill}>{children}</View>
         {dock ? (
-          <View
+          <BelowToasts
             style={[
               styles.dock,
               {
@@ -119,7 +120,7 @@ export function Frame({
             ]}
           >
             {dock}
-          </View>
+          </BelowToasts>
         ) : footer ? (
           <View
             style={[

@@ -1,4 +1,10 @@
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useEffect, useSyncExternalStore } from 'react';
+import {
+  AccessibilityInfo,
+  StyleSheet,
+  View,
+  type ViewProps,
+} from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
@@ -38,6 +44,34 @@ export function notifyFailure(error: unknown): void {
   });
 }
 
+const actionBarHeight = size.action + 2 * space.lg;
+const liftListeners = new Set<() => void>();
+let lift = 0;
+
+function setLift(height: number) {
+  lift = height;
+  liftListeners.forEach(listener => listener());
+}
+
+function onLift(listener: () => void) {
+  liftListeners.add(listener);
+  return () => void liftListeners.delete(listener);
+}
+
+/** A part at the bottom of the screen, taller than the action bar, that toasts stay above. */
+export function BelowToasts(props: ViewProps) {
+  const { bottom } = useSafeAreaInsets();
+  useEffect(() => () => setLift(0), []);
+  return (
+    <View
+      {...props}
+      onLayout={({ nativeEvent: { layout } }) =>
+        setLift(layout.height + space.sm - bottom - actionBarHeight)
+      }
+    />
+  );
+}
+
 function Message({
   text1,
   isVisible,
@@ -45,9 +79,10 @@ function Message({
   props: { tone = 'neutral', action },
 }: ToastConfigParams<NotifyOptions>) {
   const { tones } = useTheme();
+  const marginBottom = useSyncExternalStore(onLift, () => lift);
   if (!isVisible) return null;
   return (
-    <View style={styles.margins}>
+    <View style={[styles.margins, { marginBottom }]}>
       <View style={[styles.toast, { backgroundColor: tones[tone].solid }]}>
         <View role="alert" style={styles.message}>
           <Icon name={icons[tone]} tone="onSolid" size={20} />
@@ -84,7 +119,7 @@ export function Toasts() {
     <Toast
       config={config}
       position="bottom"
-      bottomOffset={bottom + size.action + 2 * space.lg}
+      bottomOffset={bottom + actionBarHeight}
       swipeable={false}
     />
   );

@@ -42,6 +42,28 @@ test('60 against a maximum of 50 never orders 6, even if the app is left between
   expect(told).toEqual(['above_max']);
 });
 
+test('after a refused Next, the next row’s digits do not make 2 into 23', async () => {
+  const { keying, press, saves } = start(
+    item('a', { rule: { ...rule, minQty: 10 } }),
+  );
+  press('2');
+  expect(keying.holdsRow()).toBe(true);
+  press('3');
+  expect(keying.holdsRow()).toBe(true);
+  keying.erase();
+  press('12');
+  expect(keying.holdsRow()).toBe(false);
+  await keying.moveTo();
+  expect(saves).toEqual(['a 12 carton']);
+});
+
+test('a quantity keyed over the same one is saved, since a colleague may have changed the line', async () => {
+  const { keying, press, saves } = start(item('a', { line: cartons(4) }));
+  press('4');
+  await keying.moveTo();
+  expect(saves).toEqual(['a 4 carton']);
+});
+
 test('whatever is keyed, a row ends with the whole number shown or with what it had', () =>
   fc.assert(
     fc.asyncProperty(

@@ -24,6 +24,7 @@ export { needsQuestion, type QuantityItem } from './keying';
 export {
   amountText,
   firstFew,
+  nameText,
   piecesText,
   quantityErrorText,
   sumText,

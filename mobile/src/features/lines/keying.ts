@@ -36,6 +36,8 @@ export interface Entry {
   /** The next digit replaces the text rather than extending it. */
   selected: boolean;
   touched: boolean;
+  /** Next was refused. The digits that follow were meant for the next row, so they are ignored. */
+  held?: boolean;
 }
 
 export interface KeyingHost {
@@ -68,6 +70,9 @@ export function needsQuestion(
     isUnusuallyLarge(earlier, median) ? earlier : median,
   );
 }
+
+export const isInvalid = (entry: Entry): boolean =>
+  entry.touched && 'error' in readEntry(entry);
 
 const mostDigits = 6;
 
@@ -106,21 +111,31 @@ export class Keying {
 
   pressDigit(digit: string): void {
     const { entry } = this;
-    const kept =
-      !entry || entry.selected || entry.text === '0' ? '' : entry.text;
+    if (!entry || entry.held) return;
+    const kept = entry.selected || entry.text === '0' ? '' : entry.text;
     if (kept.length < mostDigits) this.type(kept + digit);
   }
 
   erase(): void {
     const { entry } = this;
-    this.type(!entry || entry.selected ? '' : entry.text.slice(0, -1));
+    if (!entry) return;
+    this.type(entry.selected || entry.held ? '' : entry.text.slice(0, -1));
+  }
+
+  /** Asked before going on. An invalid entry holds its row until it is put right. */
+  holdsRow(): boolean {
+    const { entry } = this;
+    if (!entry || !isInvalid(entry)) return false;
+    this.show({ ...entry, held: true });
+    return true;
   }
 
   switchUnit(): void {
     if (!this.entry) return;
     const { allowedUnits } = this.entry.item.rule;
     const next = allowedUnits.indexOf(this.entry.unit) + 1;
-    this.edit({ unit: allowedUnits[next % allowedUnits.length] });
+    const unit = allowedUnits[next % allowedUnits.length];
+    if (unit !== this.entry.unit) this.edit({ unit });
   }
 
   repeatLast(): void {
@@ -151,7 +166,7 @@ export class Keying {
     const { entry } = this;
     if (this.asking) return false;
     if (next && next.product.id === entry?.item.product.id) {
-      this.show({ ...entry, selected: true });
+      this.show({ ...entry, selected: true, held: false });
       return true;
     }
     if (entry?.touched) {
@@ -164,7 +179,9 @@ export class Keying {
         const doubtful =
           amount && needsQuestion(entry.item, amount, entry.before);
         if (doubtful && !(await this.ask(entry, amount))) return false;
-        this.save(entry, amount);
+        // Even if it looks unchanged: a colleague may have set the line since the row was opened.
+        if (amount) this.send(entry, amount);
+        else this.save(entry, null);
       }
     }
     this.show(next && this.opened(next, this.amountOf(next)));
@@ -196,11 +213,14 @@ export class Keying {
 
   private edit(change: Partial<Entry>): void {
     if (!this.entry || this.asking) return;
-    this.show({ ...this.entry, ...change, touched: true });
+    this.show({ ...this.entry, ...change, touched: true, held: false });
   }
 
   private save(entry: Entry, amount: Amount | null): void {
-    if (sameAmount(amount, entry.saved)) return;
+    if (!sameAmount(amount, entry.saved)) this.send(entry, amount);
+  }
+
+  private send(entry: Entry, amount: Amount | null): void {
     const { product } = entry.item;
     const change = { product, amount, seen: entry.saved };
     this.ahead.set(product.id, change);

@@ -12,6 +12,10 @@ import {
 
 import { i18n } from '@/i18n';
 
+/** A product's name that never wraps inside a size such as "350 g". */
+export const nameText = (name: string): string =>
+  name.replace(/(\d) (?=[a-z]{1,2}\b)/gi, '$1\u00a0');
+
 /** "5 cartons" */
 export const amountText = ({ unit, qty }: Amount): string =>
   i18n.t(`common.quantity.${unit}`, { count: qty });

@@ -117,6 +117,10 @@ export const ordering = {
     title_one: 'Add {{count, number}} line to the {{line}} draft?',
     title_other: 'Add {{count, number}} lines to the {{line}} draft?',
     nothing: 'Nothing to add',
+    started_one: 'It has {{count, number}} line already.',
+    started_other: 'It has {{count, number}} lines already.',
+    stillComing:
+      '{{number}} is still to be delivered. A new order comes on top of it, and does not replace it.',
     unavailable: 'No longer available',
     present: 'Already in the draft, and left as they are',
     confirm: 'Add to draft',

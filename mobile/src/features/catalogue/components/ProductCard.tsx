@@ -6,7 +6,7 @@ import type { Amount, Product } from '@outlet-link/domain';
 
 import { Chip, Picture, Text, Touchable } from '@/components';
 import { usePhoto } from '@/data/hooks';
-import { amountText } from '@/features/lines';
+import { amountText, nameText } from '@/features/lines';
 import { makeStyles, radius, space } from '@/theme';
 
 interface Props {
@@ -28,9 +28,7 @@ export const ProductCard = memo(function ProductCard({
       <View style={styles.picture}>
         <Picture source={photo} size={88} />
       </View>
-      <Text variant="callout" numberOfLines={3}>
-        {product.name}
-      </Text>
+      <Text variant="callout">{nameText(product.name)}</Text>
       <Text variant="caption" tone="muted">
         {product.sku}
         {'\n'}

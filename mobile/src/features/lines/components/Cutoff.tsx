@@ -53,7 +53,7 @@ export function CutoffRow({ channel, draft, window, time, onPress }: RowProps) {
                 ),
               })
             : t('lines.noWindow')}
-          {count > 0 && ' · '}
+          {count > 0 && '\n'}
           {count > 0 && (
             <Text variant="label" tone="warning">
               {draft?.unconfirmed

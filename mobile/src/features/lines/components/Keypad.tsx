@@ -1,11 +1,13 @@
-import { memo, useEffect, useRef, useSyncExternalStore } from 'react';
-import { Pressable, StyleSheet, TextInput, View } from 'react-native';
+import { memo, useRef, useSyncExternalStore } from 'react';
+import { Pressable, type TextInput, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import { Icon, Text } from '@/components';
+import { useBackButton } from '@/platform/backButton';
 import { type IconName, makeStyles, radius, size, space } from '@/theme';
 
-import { type Keying, readEntry } from '../keying';
+import { isInvalid, type Keying } from '../keying';
+import { HardwareKeys } from './HardwareKeys';
 
 interface KeyProps {
   label: string;
@@ -19,7 +21,12 @@ interface KeyProps {
 function Key({ label, icon, main, disabled, onPress }: KeyProps) {
   const styles = useStyles();
   return (
-    <View style={[styles.place, main && styles.wide]}>
+    <View
+      style={[styles.place, main && styles.wide]}
+      // A dimmed key is still heard: Next must hold the row, and none may take the keyboard's focus.
+      onStartShouldSetResponder={() => !!disabled}
+      onResponderRelease={onPress}
+    >
       <Pressable
         role="button"
         aria-label={label}
@@ -29,6 +36,7 @@ function Key({ label, icon, main, disabled, onPress }: KeyProps) {
           styles.key,
           main && styles.main,
           (pressed || disabled) && styles.dimmed,
+          disabled && styles.passThrough,
         ]}
       >
         {icon ? (
@@ -76,9 +84,7 @@ const Keys = memo(function Keys({
       keying.subscribe,
       () => !!keying.entry && test(keying.entry),
     );
-  const invalid = useEntry(
-    entry => entry.touched && 'error' in readEntry(entry),
-  );
+  const invalid = useEntry(isInvalid);
   const hasLast = useEntry(({ item }) => !!item.usual);
   const hasOtherUnit = useEntry(({ item, unit }) =>
     item.rule.allowedUnits.some(other => other !== unit),
@@ -121,49 +127,19 @@ const Keys = memo(function Keys({
   );
 });
 
-/** The keys on screen, over an unseen field through which a hardware keyboard types. */
+/** The keys on screen, over the field through which a hardware keyboard types. */
 export function Keypad({ onLayout, ...props }: Props & { onLayout(): void }) {
   const { keying, actions } = props;
   const { t } = useTranslation();
-  const styles = useStyles();
   const field = useRef<TextInput>(null);
   const refocus = useRef(() => field.current?.focus()).current;
-  const entry = useSyncExternalStore(keying.subscribe, () => keying.entry);
-  useEffect(() => {
-    if (entry?.selected) refocus();
-  }, [entry, refocus]);
-
-  const shortcuts: Record<string, (() => void) | undefined> = {
-    ArrowDown: () => actions.step(1),
-    ArrowUp: () => actions.step(-1),
-    Escape: actions.hide,
-    // The field is empty while the row's value is selected, so it reports no change.
-    Backspace: entry?.selected ? () => keying.erase() : undefined,
-  };
-
+  useBackButton(actions.hide);
   return (
     <View role="group" aria-label={t('lines.keypad.name')} onLayout={onLayout}>
-      <TextInput
-        ref={field}
-        aria-label={t('lines.quantityOf', {
-          name: entry?.item.product.name ?? '',
-        })}
-        value={!entry || entry.selected ? '' : entry.text}
-        onChangeText={text => {
-          if (/u$/i.test(text)) keying.switchUnit();
-          else if (/l$/i.test(text)) keying.repeatLast();
-          else keying.type(text);
-        }}
-        onKeyPress={({ nativeEvent }) => shortcuts[nativeEvent.key]?.()}
-        onSubmitEditing={() => actions.step(1)}
-        submitBehavior="submit"
-        blurOnSubmit={false}
-        inputMode="none"
-        showSoftInputOnFocus={false}
-        autoCorrect={false}
-        autoComplete="off"
-        caretHidden
-        style={styles.unseen}
+      <HardwareKeys
+        {...{ keying, field }}
+        onStep={actions.step}
+        onHide={actions.hide}
       />
       <Keys {...props} refocus={refocus} />
     </View>
@@ -171,7 +147,6 @@ export function Keypad({ onLayout, ...props }: Props & { onLayout(): void }) {
 }
 
 const useStyles = makeStyles(({ dark, colors, tones }) => ({
-  unseen: { ...StyleSheet.absoluteFill, opacity: 0 },
   keys: { flexDirection: 'row', flexWrap: 'wrap', padding: space.xs },
   place: { width: '25%', padding: space.xs },
   wide: { width: '50%' },
@@ -184,5 +159,6 @@ const useStyles = makeStyles(({ dark, colors, tones }) => ({
   },
   main: { backgroundColor: tones.accent.solid },
   dimmed: { opacity: 0.45 },
+  passThrough: { pointerEvents: 'none' },
   digit: { fontSize: 22, lineHeight: 28 },
 }));

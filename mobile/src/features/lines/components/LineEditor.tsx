@@ -60,6 +60,7 @@ export function LineEditor<Data, Own extends Line>({
 }: Props<Data, Own>) {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
+  const wantsFocus = useRef(false);
   const [shownLine, showLine] = useState(spotlight);
   useEffect(() => showLine(spotlight), [spotlight]);
   const searching = search.trim() !== '';
@@ -124,6 +125,7 @@ export function LineEditor<Data, Own extends Line>({
         assortment={assortment}
         search={search}
         onSearch={setSearch}
+        wantsFocus={wantsFocus}
         onPick={product => {
           setSearch(product.sku);
           void keying.moveTo(itemOf(product));

@@ -4,7 +4,7 @@ import type { Line } from '@outlet-link/domain';
 
 import { ListPage, Row } from '@/components';
 
-import { amountText, piecesText, totalsText } from '../lineText';
+import { amountText, nameText, piecesText, totalsText } from '../lineText';
 import { ProductPicture, ProductPictures } from './ProductPicture';
 
 export const LineRow = memo(function LineRow({
@@ -18,7 +18,7 @@ export const LineRow = memo(function LineRow({
   return (
     <Row
       leading={<ProductPicture productId={line.productId} />}
-      label={line.name}
+      label={nameText(line.name)}
       detail={[line.sku, piecesText(line.pieces), remark]
         .filter(Boolean)
         .join(' · ')}

@@ -1,3 +1,4 @@
+import type { RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Product } from '@outlet-link/domain';
@@ -15,6 +16,11 @@ interface Props {
   onSearch(search: string): void;
   /** A product was scanned, or was the only match when Enter was pressed. */
   onPick(product: Product): void;
+  /**
+   * Kept by a page on which the keypad takes this box's place: after a pick by
+   * Enter the box comes back with the focus, ready for the next scan or SKU.
+   */
+  wantsFocus?: RefObject<boolean>;
 }
 
 export function ProductSearch({
@@ -23,6 +29,7 @@ export function ProductSearch({
   search,
   onSearch,
   onPick,
+  wantsFocus,
 }: Props) {
   const { t } = useTranslation();
   const account = useAccount();
@@ -38,12 +45,14 @@ export function ProductSearch({
   }
 
   // Read afresh: a handheld scanner presses Enter before the list has caught up.
-  async function pickOnlyMatch() {
-    const filter = { ...assortment, search, categoryIds: [] };
+  async function pickOnlyMatch(text: string) {
+    const filter = { ...assortment, search: text, categoryIds: [] };
     const [first, second] =
       (await readNow(account, productList(filter, 2))) ?? [];
-    const isExact = first?.sku.toLowerCase() === search.trim().toLowerCase();
-    if (first && (isExact || !second)) onPick(first);
+    const isExact = first?.sku.toLowerCase() === text.trim().toLowerCase();
+    if (!first || (second && !isExact)) return;
+    if (wantsFocus) wantsFocus.current = true;
+    onPick(first);
   }
 
   return (
@@ -52,7 +61,13 @@ export function ProductSearch({
       value={search}
       onChangeText={onSearch}
       trailing={<ScanProductButton refusalOf={refusalOf} onProduct={onPick} />}
-      onSubmitEditing={() => void pickOnlyMatch().catch(notifyFailure)}
+      autoFocus={wantsFocus?.current}
+      onFocus={() => {
+        if (wantsFocus) wantsFocus.current = false;
+      }}
+      onSubmitEditing={({ nativeEvent }) =>
+        void pickOnlyMatch(nativeEvent.text).catch(notifyFailure)
+      }
     />
   );
 }

@@ -9,8 +9,9 @@ import {
 import { useTranslation } from 'react-i18next';
 
 import { type ListHandle, ListPage, type ListSection } from '@/components';
+import { giveSignal, prepareSignals } from '@/platform/signals/signals';
 
-import { type Keying, type QuantityItem, readEntry } from '../keying';
+import type { Keying, QuantityItem } from '../keying';
 import { Keypad, type KeypadActions } from './Keypad';
 
 export type PageParts<Data> = Pick<
@@ -69,7 +70,13 @@ export function QuantityPage<Data>({
     }
     async function step(by: number) {
       const { entry } = keying;
-      if (!entry || (entry.touched && 'error' in readEntry(entry))) return;
+      if (!entry) return;
+      if (keying.holdsRow()) {
+        // Someone keying from paper is not looking at the screen.
+        prepareSignals();
+        giveSignal('wrong');
+        return;
+      }
       const { onDone: done } = latest.current;
       const { items, at } = position();
       const next = done || at < 0 ? undefined : items[at + by];

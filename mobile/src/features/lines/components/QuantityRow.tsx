@@ -18,6 +18,7 @@ import { makeStyles, radius, size, space, type Tone } from '@/theme';
 import { type Keying, type QuantityItem, readEntry } from '../keying';
 import {
   amountBeside,
+  nameText,
   piecesText,
   quantityErrorText,
   sumText,
@@ -100,8 +101,12 @@ export const QuantityRow = memo(function QuantityRow(props: Props) {
     <Row
       testID={`line-${product.sku}`}
       leading={<Picture source={photo} />}
-      label={product.name}
-      detail={error ?? detail.text}
+      label={nameText(product.name)}
+      detail={
+        error && entry?.held
+          ? t('lines.held', { error })
+          : (error ?? detail.text)
+      }
       detailTone={error ? 'danger' : detail.tone}
       onPress={() => {
         Keyboard.dismiss();
@@ -111,15 +116,13 @@ export const QuantityRow = memo(function QuantityRow(props: Props) {
         <View
           style={[
             styles.box,
-            { width: 76 * fontScale },
+            { minWidth: 76 * fontScale },
             entry && styles.open,
             !!error && styles.invalid,
           ]}
         >
           <Text
             variant="strong"
-            numberOfLines={1}
-            ellipsizeMode="head"
             tone={text ? undefined : 'muted'}
             style={entry?.selected && !!text && styles.selected}
           >
@@ -137,6 +140,7 @@ export const QuantityRow = memo(function QuantityRow(props: Props) {
 const useStyles = makeStyles(({ colors, tones }) => ({
   box: {
     minHeight: size.touch,
+    paddingHorizontal: space.xs,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 2,

@@ -1,8 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { canCancel, limits, type Line, type Order } from '@outlet-link/domain';
+import {
+  canCancel,
+  limits,
+  type Line,
+  openOrderStatuses,
+  type Order,
+} from '@outlet-link/domain';
 
-import { notify, Row, Section, useConfirm } from '@/components';
+import { Notice, notify, Row, Section, useConfirm } from '@/components';
 import { editDraft } from '@/data/drafts';
 import { useAccount } from '@/data/hooks';
 import { planRepeat } from '@/data/orderAgain';
@@ -49,8 +55,12 @@ export function OrderActions({
     if (draft.lines.length + count > limits.linesPerDocument) {
       throw new Error(t('lines.tooMany', { count: limits.linesPerDocument }));
     }
+    const stillComing = openOrderStatuses.includes(order.status);
+    // Lines mixed into a started draft could only be taken out again one by one.
+    const isPlainCopy =
+      count === order.lines.length && draft.lines.length === 0 && !stillComing;
     const agreed =
-      count === order.lines.length ||
+      isPlainCopy ||
       (await confirm({
         title: count
           ? t('ordering.again.title', {
@@ -58,8 +68,18 @@ export function OrderActions({
               line: t(`common.dcLines.${channel}`),
             })
           : t('ordering.again.nothing'),
+        message:
+          count > 0 && draft.lines.length > 0
+            ? t('ordering.again.started', { count: draft.lines.length })
+            : undefined,
         content: (
           <>
+            {stillComing && count > 0 && (
+              <Notice
+                tone="warning"
+                message={t('ordering.again.stillComing', { number })}
+              />
+            )}
             <Names
               title={t('ordering.again.unavailable')}
               names={namesOf(unavailable)}

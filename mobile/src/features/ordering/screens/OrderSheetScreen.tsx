@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Product } from '@outlet-link/domain';
@@ -33,6 +33,7 @@ export function OrderSheetScreen({
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const [scannedSku, setScannedSku] = useState<string>();
+  const wantsFocus = useRef(false);
   const { draft, byProduct, usual, from, window, time, save } =
     useOrdering(channel);
   const keying = useKeying(draft.data?.lines, save);
@@ -83,6 +84,7 @@ export function OrderSheetScreen({
             assortment={{ lines: from }}
             search={search}
             onSearch={setSearch}
+            wantsFocus={wantsFocus}
             onPick={product => {
               setSearch(product.sku);
               setScannedSku(product.sku);
