@@ -317,6 +317,17 @@ test('a submit is held up by a colleague, by the catalogue and by the cut-off, a
   await openDraft(page);
   await expect(lineRow(page, pizza)).toContainText('by Sam');
 
+  // One's own edit is no change to review, even if Submit comes before it is stored.
+  await lineRow(page, pizza).click();
+  await page.keyboard.type('4\n');
+  await button(page, 'Submit order').dispatchEvent('click');
+  await expect(dialog(page, 'Submit the Frozen order?')).toContainText(
+    '48 pieces',
+  );
+  await button(page, 'Keep as draft').click();
+  await lineRow(page, pizza).click();
+  await page.keyboard.type('5\n');
+
   await button(page, 'Submit order').click();
   await expect(button(page, 'Submit for Thursday')).toBeVisible();
   await editDraft(sam, [await setLine(server, pudding, 2)]);

@@ -1,6 +1,7 @@
 import {
   api,
   type DeliveryWindow,
+  type Line,
   type Order,
   type OrderChannel,
   sameAmount,
@@ -34,6 +35,9 @@ export type Obstacle =
   /** The submit was sent, and may have arrived. */
   | { kind: 'unanswered' };
 
+/** A draft as it stood on screen. */
+export type ShownDraft = Omit<Draft, 'lines'> & { lines: readonly Line[] };
+
 export interface Reviewed {
   kind: 'reviewed';
   draft: Draft;
@@ -48,7 +52,7 @@ async function settle(account: Account, channel: OrderChannel): Promise<Draft> {
 }
 
 /** Versions cannot tell, since the person's own waiting edits raise them too. */
-function sameLines(shown: Draft, settled: Draft): boolean {
+function sameLines(shown: ShownDraft, settled: Draft): boolean {
   const lines = new Map(shown.lines.map(line => [line.productId, line]));
   return (
     settled.lines.length === lines.size &&
@@ -68,7 +72,7 @@ function faultsOf(account: Account, draft: Draft): Obstacle {
 /** Finds the server's version of the very lines that were on screen. */
 export async function reviewDraft(
   account: Account,
-  shown: Draft,
+  shown: ShownDraft,
 ): Promise<Reviewed | Obstacle> {
   try {
     const draft = await settle(account, shown.channel);

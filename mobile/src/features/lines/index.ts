@@ -3,7 +3,7 @@ export { DiscardButton } from './components/DiscardButton';
 export { DispatchRow, shownStatus } from './components/DispatchRow';
 export { DispatchSection } from './components/DispatchSection';
 export { DraftNotices } from './components/DraftNotices';
-export { LineEditor } from './components/LineEditor';
+export { LineEditor, type LineEditorHandle } from './components/LineEditor';
 export { LineRow, LinesPage } from './components/LinesPage';
 export { OrderRow } from './components/OrderRow';
 export { ProductPicture, ProductPictures } from './components/ProductPicture';

@@ -99,6 +99,11 @@ export class Keying {
     return ahead ? ahead.amount : (line ?? null);
   }
 
+  /** What the rows show already, though the list's own lines do not have it yet. */
+  changesAhead(): LineChange[] {
+    return [...this.ahead.values()];
+  }
+
   /** The list has been read again, so it now shows every finished save. */
   caughtUp(): void {
     for (const [id, { done }] of this.ahead) if (done) this.ahead.delete(id);

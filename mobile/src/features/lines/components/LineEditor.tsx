@@ -1,4 +1,12 @@
-import { type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
+import {
+  type ReactNode,
+  type Ref,
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -16,12 +24,14 @@ import { productOf } from '@/data/lineChanges';
 
 import { type SaveChange, useKeying } from '../hooks/useKeying';
 import { useProductList } from '../hooks/useProductList';
-import type { QuantityItem } from '../keying';
+import type { Keying, QuantityItem } from '../keying';
 import { totalsText } from '../lineText';
 import { bareItem, orderItem, stockItem } from '../quantityItems';
 import { ProductSearch } from './ProductSearch';
 import { type PageParts, QuantityPage } from './QuantityPage';
 import { QuantityRow } from './QuantityRow';
+
+export type LineEditorHandle = Pick<Keying, 'changesAhead'>;
 
 interface Props<Data, Own extends Line> extends Omit<
   PageParts<Data>,
@@ -29,6 +39,7 @@ interface Props<Data, Own extends Line> extends Omit<
 > {
   lines: readonly Own[];
   onChange: SaveChange;
+  ref?: Ref<LineEditorHandle>;
   /**
    * Given, only listed products of these DC lines, within their ordering
    * limits. Otherwise any quantity of any product, as for a write-off.
@@ -51,6 +62,7 @@ interface Props<Data, Own extends Line> extends Omit<
 export function LineEditor<Data, Own extends Line>({
   lines,
   onChange,
+  ref,
   ordering,
   remarkOf,
   faultOf,
@@ -90,6 +102,8 @@ export function LineEditor<Data, Own extends Line>({
       action: { label: t('common.undo'), onPress: () => save.current(restore) },
     });
   });
+
+  useImperativeHandle(ref, () => keying, [keying]);
 
   function itemOf(product: Product): QuantityItem {
     const line = byProduct.get(product.id);

@@ -7,9 +7,9 @@ import {
   type Obstacle,
   reviewDraft,
   type Reviewed,
+  type ShownDraft,
   submitDraft,
 } from '@/data/draftDecisions';
-import type { Draft } from '@/data/drafts';
 import { useAccount } from '@/data/hooks';
 import type { Ordering } from '@/features/lines';
 import { type Routes, useNavigation } from '@/routes';
@@ -47,7 +47,7 @@ export function useShowSubmitted(): (id: string) => void {
 }
 
 interface Submit {
-  submit(shown: Draft): Promise<void>;
+  submit(shown: ShownDraft): Promise<void>;
   /** What stopped the last attempt. */
   obstacle: Obstacle | undefined;
 }
@@ -88,7 +88,7 @@ export function useSubmit(ordering: Ordering): Submit {
     return undefined;
   }
 
-  async function submit(shown: Draft): Promise<void> {
+  async function submit(shown: ShownDraft): Promise<void> {
     setObstacle(undefined);
     const review = await reviewDraft(account, shown);
     const stopped = review.kind === 'reviewed' ? await send(review) : review;

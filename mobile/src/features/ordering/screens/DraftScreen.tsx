@@ -1,13 +1,16 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
+import type { Line } from '@outlet-link/domain';
 
 import { Button, IconButton, Notice, notify, useConfirm } from '@/components';
 import { discardDraft } from '@/data/draftDecisions';
 import type { Draft, DraftLine } from '@/data/drafts';
 import { useAccount } from '@/data/hooks';
+import { withChange } from '@/data/lineChanges';
 import {
-  firstFew,
   LineEditor,
+  type LineEditorHandle,
   totalsText,
   useOrdering,
 } from '@/features/lines';
@@ -33,6 +36,7 @@ export function DraftScreen({ route, navigation }: ScreenProps<'Draft'>) {
   const { faults, products } = useFaults(ordering);
   const ended = useEndedDraft(ordering.draft.data);
   const [spotlight, setSpotlight] = useState<{ productId: string }>();
+  const editor = useRef<LineEditorHandle>(null);
   const line = t(`common.dcLines.${channel}`);
 
   useEffect(() => {
@@ -55,6 +59,15 @@ export function DraftScreen({ route, navigation }: ScreenProps<'Draft'>) {
       throw new Error(t('ordering.discard.changed'));
     if (navigation.isFocused()) navigation.goBack();
     notify(t('ordering.discard.done'));
+  }
+
+  /** A quantity keyed a moment ago is on screen before the draft has been read again. */
+  function submitAsShown(draft: Draft) {
+    const ahead = editor.current?.changesAhead() ?? [];
+    return submit({
+      ...draft,
+      lines: ahead.reduce<readonly Line[]>(withChange, draft.lines),
+    });
   }
 
   /** Stands above Submit, where it is in view however long the draft. */
@@ -95,6 +108,7 @@ export function DraftScreen({ route, navigation }: ScreenProps<'Draft'>) {
 
   return (
     <LineEditor
+      ref={editor}
       title={t('ordering.draft.title', { line })}
       query={ordering.draft}
       lines={ordering.draft.data?.lines ?? noLines}
@@ -140,7 +154,7 @@ export function DraftScreen({ route, navigation }: ScreenProps<'Draft'>) {
           <Button
             label={t('ordering.submit.action')}
             disabled={draft.lines.length === 0}
-            onPress={() => submit(draft)}
+            onPress={() => submitAsShown(draft)}
           />
         </>
       )}
