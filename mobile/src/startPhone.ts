@@ -1,7 +1,7 @@
 import { Phone } from '@/data/phone';
 import { loadDecoder } from '@/platform/camera/CodeCamera';
 import { onConnectionChange } from '@/platform/connection';
-import { onForegroundChange } from '@/platform/foreground';
+import { isInFront, onForegroundChange } from '@/platform/foreground';
 import { newId } from '@/platform/ids';
 import { watchReleases } from '@/platform/releases';
 import { secureStore } from '@/platform/secureStore';
@@ -9,6 +9,9 @@ import { serverUrl } from '@/platform/serverUrl';
 import { openSqlite } from '@/platform/sqlite';
 import { photoForm } from '@/platform/upload';
 import { sync } from '@/state/sync';
+
+/** The first screen is drawn from stored data before a poll competes with it. */
+const firstPollAfterMs = 700;
 
 /** Opens the data layer on this device's hardware, for as long as the app runs. */
 export async function startPhone(): Promise<Phone> {
@@ -24,7 +27,7 @@ export async function startPhone(): Promise<Phone> {
   onConnectionChange(connected => phone.connectionChanged(connected));
   onForegroundChange(inFront => phone.setInFront(inFront));
   watchReleases(() => phone.store.dispatch(sync.actions.releaseReady()));
-  phone.setInFront(true);
+  setTimeout(() => phone.setInFront(isInFront()), firstPollAfterMs);
   loadDecoder();
   return phone;
 }

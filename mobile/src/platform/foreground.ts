@@ -10,9 +10,8 @@ export function onForegroundChange(
   return () => subscription.remove();
 }
 
+export const isInFront = (): boolean => AppState.currentState !== 'background';
+
 export function useInFront(): boolean {
-  return useSyncExternalStore(
-    onForegroundChange,
-    () => AppState.currentState !== 'background',
-  );
+  return useSyncExternalStore(onForegroundChange, isInFront);
 }

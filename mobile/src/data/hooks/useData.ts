@@ -72,7 +72,8 @@ export function useData<Data>(
   const refresh = useCallback(() => fetchWith('refresh'), [fetchWith]);
   const loadMore = useCallback(() => void fetchWith('loadMore'), [fetchWith]);
 
-  const { origin } = source;
+  // The request waits for what is stored to be shown: they share the database and the thread.
+  const origin = stored.isPending ? undefined : source.origin;
   useEffect(() => {
     if (!focused || !origin) return;
     void refresh();

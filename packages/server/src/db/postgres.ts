@@ -55,7 +55,7 @@ function run(
     values,
     rowMode: 'array',
   };
-  // Given a Query, pg skips a slow copy of its settings.
+  // Given a Query, pg makes one slow copy of its settings, not two.
   return new Promise<pg.QueryArrayResult>((resolve, reject) => {
     client.query(
       new pg.Query(statement, (error, result) =>
