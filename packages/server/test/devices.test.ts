@@ -9,11 +9,9 @@ const chain = useChain();
 async function signInOn(endpoint: string, email: string) {
   const tokens = await chain.server.tokensOf(email);
   const register = (to: string) =>
-    chain.server
-      .withToken(tokens.accessToken)
-      .call(api.registerDevice, {
-        body: { platform: 'android', endpoint: to },
-      });
+    chain.server.withToken(tokens.accessToken).call(api.registerDevice, {
+      body: { platform: 'android', endpoint: to },
+    });
   await register(endpoint);
   return { tokens, register };
 }
