@@ -62,18 +62,14 @@ export function usualItemsOf(
        select id, status = any($3) as is_open,
               row_number() over (order by submitted_at desc, number desc) as age
        from orders where location_id = $1 and submitted_at > $2 and status <> 'cancelled'
-     ), usual as (
-       select product_id, min(age) as age,
-              percentile_cont(0.5) within group (order by pieces) as median_pieces,
-              coalesce(sum(pieces) filter (where is_open), 0) as on_order_pieces
-       from recent join order_lines on order_id = recent.id group by product_id
      )
-     -- Looking up the latest line costs less than sorting each product's lines again.
-     select product_id, unit as last_unit, qty as last_qty, median_pieces, on_order_pieces
-     from usual join recent using (age),
-       lateral (select unit, qty from order_lines
-                where order_id = recent.id and product_id = usual.product_id limit 1) latest
-     order by product_id`,
+     select product_id,
+            (array_agg(unit order by age))[1] as last_unit,
+            (array_agg(qty order by age))[1] as last_qty,
+            percentile_cont(0.5) within group (order by pieces) as median_pieces,
+            coalesce(sum(pieces) filter (where is_open), 0) as on_order_pieces
+     from recent join order_lines on order_id = recent.id
+     group by product_id order by product_id`,
     [locationId, earlier(now, usualPeriod), openOrderStatuses],
     { prepare: false },
   );
