@@ -9,12 +9,18 @@ import type { HandheldScannerProps } from './HandheldScanner.types';
  * only to a focused field, so this is an unseen one that opens no keyboard.
  */
 export function HandheldScanner({ onCode, besideField }: HandheldScannerProps) {
+  return besideField ? null : <UnseenField onCode={onCode} />;
+}
+
+function UnseenField({ onCode }: Pick<HandheldScannerProps, 'onCode'>) {
   const field = useRef<TextInput>(null);
+  // The field is never cleared: a phone ignores `clear()` unless React has drawn
+  // every key press, and a scanner types faster than that.
+  const heard = useRef('');
   const inFront = useInFront();
   useEffect(() => {
     if (inFront) field.current?.focus();
-  }, [inFront, besideField]);
-  if (besideField) return null;
+  }, [inFront]);
   return (
     <TextInput
       ref={field}
@@ -27,8 +33,11 @@ export function HandheldScanner({ onCode, besideField }: HandheldScannerProps) {
       autoCorrect={false}
       submitBehavior="submit"
       onSubmitEditing={({ nativeEvent: { text } }) => {
-        field.current?.clear();
-        onCode(text);
+        const code = text.startsWith(heard.current)
+          ? text.slice(heard.current.length)
+          : text;
+        heard.current = text;
+        if (code) onCode(code);
       }}
       // A tap on a list takes the focus away. Another field may keep it.
       onBlur={() => {

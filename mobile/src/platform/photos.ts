@@ -21,6 +21,8 @@ const options = {
   includeBase64: true,
   // The server cannot read HEIC.
   assetRepresentationMode: 'compatible',
+  // Swiping iOS's default sheet away can make the picker answer twice, which aborts the app.
+  presentationStyle: 'overFullScreen',
 } as const;
 
 /** A shrunk photo, or undefined if the user changed their mind. */

@@ -51,6 +51,14 @@ test.each([
   });
 });
 
+test('the picker cannot be swiped away, which on iOS can answer twice and abort the app', async () => {
+  launchImageLibrary.mockResolvedValueOnce({ didCancel: true });
+  await pickPhoto('library');
+  expect(launchImageLibrary.mock.lastCall[0].presentationStyle).toBe(
+    'overFullScreen',
+  );
+});
+
 test('cancelling gives no photo and no error', async () => {
   launchCamera.mockResolvedValueOnce({ didCancel: true });
   expect(await pickPhoto('camera')).toBeUndefined();

@@ -113,7 +113,7 @@ test('each verdict has its own sound and vibration, and a code in view gives it 
     expect(screen.getByText(`Was ${code}`)).toBeTruthy();
   }
   expect(trigger.mock.calls.map(([type]) => type)).toEqual([
-    'notificationSuccess',
+    'impactHeavy',
     'notificationWarning',
     'notificationError',
   ]);
@@ -212,4 +212,24 @@ test('a handheld scanner types into a field that opens no keyboard', async () =>
     field.props.onSubmitEditing({ nativeEvent: { text: 'wrong' } }),
   );
   expect(screen.getByText('Was wrong')).toBeTruthy();
+});
+
+test("a handheld's codes stay apart although the field still holds the earlier ones", async () => {
+  await start();
+  const enter = text =>
+    act(async () =>
+      screen
+        .getByTestId('handheld-scanner', { includeHiddenElements: true })
+        .props.onSubmitEditing({ nativeEvent: { text } }),
+    );
+  await enter('accepted');
+  // Some scanners end a code with two key presses.
+  await enter('accepted');
+  await enter('acceptedaccepted');
+  await enter('acceptedacceptedwrong');
+  expect(judge.mock.calls.map(([code]) => code)).toEqual([
+    'accepted',
+    'accepted',
+    'wrong',
+  ]);
 });

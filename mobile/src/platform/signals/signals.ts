@@ -9,8 +9,9 @@ import { trigger } from 'react-native-haptic-feedback';
 import { samplesOf, type Signal } from './sounds';
 import { wavOf } from './wav';
 
+/** One, two and three pulses. The library's own success is two, like its warning. */
 const vibrations = {
-  accepted: 'notificationSuccess',
+  accepted: 'impactHeavy',
   duplicate: 'notificationWarning',
   wrong: 'notificationError',
 } as const;
