@@ -6,6 +6,7 @@ import { newId } from '@/platform/ids';
 import { watchReleases } from '@/platform/releases';
 import { secureStore } from '@/platform/secureStore';
 import { serverUrl } from '@/platform/serverUrl';
+import { sha256 } from '@/platform/sha256';
 import { openSqlite } from '@/platform/sqlite';
 import { photoForm } from '@/platform/upload';
 import { sync } from '@/state/sync';
@@ -22,6 +23,7 @@ export async function startPhone(): Promise<Phone> {
     fetch: (url, init) => fetch(url, init),
     photoForm,
     newId,
+    sha256,
     now: Date.now,
   });
   onConnectionChange(connected => phone.connectionChanged(connected));

@@ -13,6 +13,16 @@ import { text } from '../fields';
 import type { Endpoint } from './endpoint';
 
 const refreshToken = z.object({ refreshToken: text(500) });
+const signOut = refreshToken
+  .extend({
+    /** In hex. It can end the sign-in and nothing else, so a phone may keep it until it has signal. */
+    refreshTokenSha256: z.hash('sha256'),
+  })
+  .partial()
+  .refine(body => body.refreshToken !== undefined || body.refreshTokenSha256, {
+    path: ['refreshToken'],
+    message: 'Give the refresh token, or its SHA-256',
+  });
 const byEmail = z.object({ email });
 
 export const accountEndpoints = {
@@ -40,7 +50,7 @@ export const accountEndpoints = {
     method: 'POST',
     path: '/auth/logout',
     summary: 'End a sign-in and unregister its device',
-    body: refreshToken,
+    body: signOut,
   },
   changePassword: {
     method: 'POST',

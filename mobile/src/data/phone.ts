@@ -6,7 +6,6 @@ import {
   type Tokens,
 } from '@outlet-link/domain';
 
-import { NoAnswer } from '@/api/errors';
 import { Transport, type TransportSettings } from '@/api/transport';
 import type { Database, SqlDriver } from '@/db/database';
 import { openDatabase } from '@/db/open';
@@ -18,6 +17,7 @@ import { sync } from '@/state/sync';
 
 import { Clock } from './core/clock';
 import { SignIn } from './core/signIn';
+import { SignOuts } from './core/signOuts';
 import { StoredSignIn } from './core/storedSignIn';
 import { standingSources } from './standingSources';
 import { writeKinds } from './writeKinds';
@@ -31,6 +31,8 @@ export interface Device extends Pick<
   secureStore: SecureStore;
   photoForm: PhotoForm;
   newId(): string;
+  /** In hex. */
+  sha256(text: string): Promise<string>;
   now(): number;
 }
 
@@ -40,8 +42,7 @@ export class Phone {
   current?: SignIn;
   private readonly transport: Transport;
   private readonly storedSignIn: StoredSignIn;
-  /** Sign-outs that the server has yet to hear of. In memory only: the keystore must be empty. */
-  private readonly unrevoked = new Set<string>();
+  private signOuts!: SignOuts;
   private inFront = false;
 
   private constructor(
@@ -62,6 +63,7 @@ export class Phone {
   static async open(device: Device): Promise<Phone> {
     const db = await openDatabase(device.sqlite);
     const phone = new Phone(device, db, await Clock.open(db, device.now));
+    phone.signOuts = await SignOuts.open(db, phone.transport);
     const stored = await phone.storedSignIn.load();
     if (stored) phone.begin(stored.profile, stored.tokens);
     return phone;
@@ -81,20 +83,24 @@ export class Phone {
   /** Works offline. The account's outbox stays, and goes when they sign in again. */
   async signOut(): Promise<void> {
     const refreshToken = this.current?.end();
-    if (refreshToken) this.unrevoked.add(refreshToken);
-    this.revoke();
-    await this.forget({ expired: false });
+    if (refreshToken) this.signOuts.add(await this.device.sha256(refreshToken));
+    // Only a stored sign-out is shown, or a kill could bring the sign-in back.
+    await this.storedSignIn.clear(this.signOuts.keep).finally(() => {
+      this.leave({ expired: false });
+      void this.signOuts.send();
+    });
   }
 
   setInFront(inFront: boolean): void {
     this.inFront = inFront;
     this.current?.setPolling(inFront);
+    if (inFront) void this.signOuts.send();
   }
 
   /** NetInfo's word is a hint: either way, a request then shows what is true. */
   connectionChanged(connected: boolean): void {
     if (!connected) this.store.dispatch(sync.actions.contactLost());
-    else this.revoke();
+    else void this.signOuts.send();
     void this.syncNow();
   }
 
@@ -119,37 +125,25 @@ export class Phone {
       writeKinds,
       standingSources,
       onRefreshRefused: () => {
-        this.current?.end();
         // Tokens that could not be cleared are refused again at the next start.
-        this.forget({ expired: true }).catch(() => undefined);
+        this.storedSignIn.clear().catch(() => undefined);
+        this.leave({ expired: true });
       },
     });
     this.store.dispatch(session.actions.profileKnown(profile));
     this.current.setPolling(this.inFront);
   }
 
-  private async forget(how: { expired: boolean }): Promise<void> {
+  private leave(how: { expired: boolean }): void {
+    this.current?.end();
     this.current = undefined;
-    const cleared = this.storedSignIn.clear();
     this.store.dispatch(session.actions.ended(how));
-    await cleared;
   }
 
   private contactMade(serverTime: number): void {
     const wasOffline = this.store.getState().sync.offline;
     this.clock.setBy(serverTime);
     this.store.dispatch(sync.actions.contactMade(serverTime));
-    if (wasOffline) this.revoke();
-  }
-
-  private revoke(): void {
-    for (const refreshToken of [...this.unrevoked]) {
-      this.unrevoked.delete(refreshToken);
-      this.transport
-        .send(api.logout, { body: { refreshToken } })
-        .catch((error: unknown) => {
-          if (error instanceof NoAnswer) this.unrevoked.add(refreshToken);
-        });
-    }
+    if (wasOffline) void this.signOuts.send();
   }
 }

@@ -104,6 +104,77 @@ test('signing out clears the keystore at once, and tells the server when it can'
   );
 });
 
+const signOutsOn = async phone => {
+  const rows = await phone.sqlite.getAllAsync(
+    "SELECT value FROM settings WHERE key = 'signOuts'",
+    [],
+  );
+  return rows.flatMap(({ value }) => JSON.parse(value));
+};
+const statusOf = async accessToken =>
+  (await server.withToken(accessToken).send(api.me)).status;
+const revoked = accessToken =>
+  vi.waitFor(async () => expect(await statusOf(accessToken)).toBe(401), 10_000);
+
+test('a sign-out made offline outlives a restart and a failed try, and leaves nothing to sign in with', async () => {
+  const phone = await phoneOf(server, riverside);
+  const { accessToken, refreshToken } = JSON.parse(phone.keystore);
+  phone.goOffline();
+  await phone.phone.signOut();
+  await phone.restart();
+
+  expect(phone.state.session.profile).toBeNull();
+  expect(phone.keystore).toBeNull();
+  const settings = JSON.stringify(
+    await phone.sqlite.getAllAsync('SELECT * FROM settings', []),
+  );
+  expect(settings).not.toContain(refreshToken);
+  expect(settings).not.toContain(accessToken);
+  const [kept] = await signOutsOn(phone);
+  const refresh = { body: { refreshToken: kept } };
+  expect((await server.anonymous.send(api.refresh, refresh)).status).toBe(401);
+  expect(await statusOf(accessToken)).toBe(200);
+
+  const failure = server.faults.inject({ status: 500 }, { on: api.logout });
+  await phone.kill();
+  phone.online = true;
+  await phone.start();
+  await vi.waitFor(
+    () => expect(phone.requests).toContain('POST /auth/logout 500'),
+    10_000,
+  );
+  expect(failure.hits).toBe(1);
+
+  // The same person's next sign-in is not the one that ends.
+  await phone.signIn(riverside);
+  phone.phone.connectionChanged(true);
+  await revoked(accessToken);
+  await vi.waitFor(async () => expect(await signOutsOn(phone)).toEqual([]));
+  expect((await askWhoIAm(phone)).email).toBe(riverside);
+});
+
+test('killed at any step of signing out, the app is still signed in or the server gets told', async () => {
+  const phone = await phoneOf(server, riverside);
+  const outcomes = new Set();
+  for (let step = 1, died = true; died; step++) {
+    if (!phone.phone.current) await phone.signIn(riverside);
+    phone.phone.setInFront(false);
+    const { accessToken } = JSON.parse(phone.keystore);
+    const { store } = phone.phone;
+    died = await phone.killedAtStep(step, () => phone.phone.signOut());
+    outcomes.add(Boolean(phone.phone.current));
+    if (phone.phone.current) {
+      // It had not yet shown the sign-in screen.
+      expect(store.getState().session.profile).not.toBeNull();
+      expect((await askWhoIAm(phone)).email).toBe(riverside);
+    } else {
+      expect(phone.keystore).toBeNull();
+      await revoked(accessToken);
+    }
+  }
+  expect(outcomes.size).toBe(2);
+});
+
 test('tokens left in the keychain by an uninstalled app sign nobody in', async () => {
   const before = await phoneOf(server, riverside);
   const reinstalled = new TestPhone(server);

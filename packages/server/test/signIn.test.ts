@@ -207,6 +207,13 @@ describe('tokens', () => {
     expect((await refresh(tokens)).status).toBe(401);
     expect(await server.sql('select from device_tokens')).toEqual([]);
   });
+
+  test('a sign-out that names no token, or a malformed hash, is refused', async () => {
+    for (const body of [{}, { refreshTokenSha256: 'abc' }]) {
+      const reply = await server.anonymous.send(api.logout, { body });
+      expect(reply.body).toMatchObject({ code: 'invalid_request' });
+    }
+  });
 });
 
 describe('accounts', () => {

@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 
 import type { Profile, Tokens } from '@outlet-link/domain';
 
-import type { Database } from '@/db/database';
+import type { Database, Transaction } from '@/db/database';
 import { setting } from '@/db/setting';
 import type { SecureStore } from '@/platform/secureStore.types';
 
@@ -55,10 +55,18 @@ export class StoredSignIn {
     return this.db.write(tx => storedProfile.write(tx, profile));
   }
 
-  async clear(): Promise<void> {
-    await Promise.all([
-      this.inOrder.runExclusive(() => this.keystore.clear()),
-      this.db.write(storedProfile.clear),
-    ]);
+  /**
+   * `alongside` commits with the end of the sign-in. The database goes first:
+   * tokens that a kill leaves without their profile are cleared by `load`.
+   */
+  clear(alongside?: (tx: Transaction) => Promise<void>): Promise<void> {
+    return this.inOrder.runExclusive(() =>
+      this.db
+        .write(async tx => {
+          await storedProfile.clear(tx);
+          await alongside?.(tx);
+        })
+        .finally(() => this.keystore.clear()),
+    );
   }
 }

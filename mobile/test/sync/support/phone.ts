@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 
 import { syncCatalogue } from '@/data/core/catalogueSync';
 import { readNow } from '@/data/core/source';
@@ -81,6 +81,7 @@ export class TestPhone {
       },
       photoForm,
       newId: randomUUID,
+      sha256: async text => createHash('sha256').update(text).digest('hex'),
       now: () => Date.now() + this.clockErrorMs,
       ...this.device,
     });

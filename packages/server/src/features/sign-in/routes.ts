@@ -99,7 +99,7 @@ const refresh = route(api.refresh, {
 const logout = route(api.logout, {
   access: 'public',
   async handle({ db, request, body }) {
-    const profileId = await endSignIn(db, body.refreshToken);
+    const profileId = await endSignIn(db, body);
     if (profileId) logEvent(request, 'signed_out', profileId);
   },
 });

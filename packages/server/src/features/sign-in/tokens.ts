@@ -117,13 +117,19 @@ export function rotate(
 /** Gives the profile that was signed out, if the token was known. */
 export async function endSignIn(
   db: Db,
-  refreshToken: string,
+  {
+    refreshToken = '',
+    refreshTokenSha256,
+  }: { refreshToken?: string; refreshTokenSha256?: string },
 ): Promise<string | undefined> {
+  const hash = refreshTokenSha256
+    ? Buffer.from(refreshTokenSha256, 'hex').toString('base64url')
+    : hashOf(refreshToken);
   const [ended] = await db.query<{ profileId: string }>(
     `delete from sign_ins
      where id = (select sign_in_id from token_pairs where refresh_hash = $1)
      returning profile_id`,
-    [hashOf(refreshToken)],
+    [hash],
   );
   return ended?.profileId;
 }
