@@ -22,6 +22,8 @@ export const returnInput = authored.extend({
   id,
   kind: returnKind,
   note: note.nullish(),
+  /** When it was saved, which may be long before it arrives. */
+  at: instant.optional(),
   lines: oneLinePerProduct(lineInput.extend({ reason: returnReason })).min(
     1,
     'A return needs at least one line',
@@ -41,6 +43,8 @@ export const returnSummary = lineTotals.extend({
   dcName: z.string(),
   createdBy: id,
   createdByName: z.string(),
+  /** When it was saved, and when it reached the server. What release 1.0 stored has no `at`. */
+  at: instant.optional(),
   createdAt: instant,
 });
 export type ReturnSummary = z.infer<typeof returnSummary>;
@@ -57,6 +61,8 @@ export const returnMove = authored
   .extend({
     status: returnStatus.exclude(['requested']),
     reason: note.nullish(),
+    /** When the driver pressed the button. */
+    at: instant.optional(),
   })
   .refine(move => move.status !== 'rejected' || Boolean(move.reason), {
     path: ['reason'],

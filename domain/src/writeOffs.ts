@@ -14,6 +14,8 @@ export const writeOffInput = authored.extend({
   note: note.nullish(),
   /** The `path` that the upload answered. */
   photoPath: text(200).nullish(),
+  /** When it was saved, which may be long before it arrives. */
+  at: instant.optional(),
   lines: oneLinePerProduct(lineInput).min(
     1,
     'A write-off needs at least one line',
@@ -32,6 +34,8 @@ export const writeOffSummary = lineTotals.extend({
   photoPath: z.string().nullable(),
   createdBy: id,
   createdByName: z.string(),
+  /** When it was saved, and when it reached the server. What release 1.0 stored has no `at`. */
+  at: instant.optional(),
   createdAt: instant,
 });
 export type WriteOffSummary = z.infer<typeof writeOffSummary>;

@@ -8,7 +8,12 @@ import {
 } from '@outlet-link/domain';
 
 import { outboxTopicOf } from '@/outbox/store';
-import { type OutboxItem, step, type WriteKind } from '@/outbox/writeKind';
+import {
+  type OutboxItem,
+  saveTimeOf,
+  step,
+  type WriteKind,
+} from '@/outbox/writeKind';
 
 import { type Account, scopeOf } from './core/account';
 import { detailSource, keepWritten } from './core/documents';
@@ -33,11 +38,12 @@ export const returnRequests: WriteKind<NewReturn> = {
   once: true,
   steps: [
     step(api.createReturn, {
-      request: ({ authorId, locationId, payload }) => ({
+      request: ({ authorId, locationId, payload, savedAt }) => ({
         body: {
           authorId,
           locationId,
           ...payload,
+          at: saveTimeOf(savedAt),
           lines: payload.lines.map(({ sku, name, pieces, ...line }) => line),
         },
       }),
@@ -66,9 +72,14 @@ export const returnCollections: WriteKind<Collection> = {
   once: true,
   steps: [
     step(api.moveReturn, {
-      request: ({ authorId, locationId, payload: { id } }) => ({
+      request: ({ authorId, locationId, payload: { id }, savedAt }) => ({
         params: { id },
-        body: { authorId, locationId, status: 'collected' as const },
+        body: {
+          authorId,
+          locationId,
+          status: 'collected' as const,
+          at: saveTimeOf(savedAt),
+        },
       }),
       record: (tx, collected, item) =>
         keepWritten(tx, scopeOf(item), returns, collected, item.savedAt),

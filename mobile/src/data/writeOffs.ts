@@ -11,7 +11,7 @@ import {
 } from '@outlet-link/domain';
 
 import type { Transaction } from '@/db/database';
-import { step, type WriteKind } from '@/outbox/writeKind';
+import { saveTimeOf, step, type WriteKind } from '@/outbox/writeKind';
 
 import { type Account, scopeOf } from './core/account';
 import { detailSource, type DocumentKind, keepWritten } from './core/documents';
@@ -57,11 +57,12 @@ export const newWriteOffs: WriteKind<NewWriteOff & { photoPath?: string }> = {
       }),
     }),
     step(api.createWriteOff, {
-      request: ({ authorId, locationId, payload, hasPhoto }) => ({
+      request: ({ authorId, locationId, payload, hasPhoto, savedAt }) => ({
         body: {
           ...payload,
           authorId,
           locationId,
+          at: saveTimeOf(savedAt),
           // The author may have dropped a photo after it was uploaded.
           photoPath: hasPhoto ? payload.photoPath : null,
           lines: payload.lines.map(({ sku, name, pieces, ...line }) => line),

@@ -1,10 +1,11 @@
 import type { TFunction } from 'i18next';
 
-import type {
-  Endpoint,
-  Problem,
-  ReplyOf,
-  RequestOf,
+import {
+  type Endpoint,
+  instant,
+  type Problem,
+  type ReplyOf,
+  type RequestOf,
 } from '@outlet-link/domain';
 
 import type { Transaction } from '@/db/database';
@@ -29,6 +30,10 @@ export interface OutboxItem<Payload = unknown> {
   /** Its last step was sent and not answered, so the server may have it. */
   mayHaveArrived: boolean;
 }
+
+/** For a request's `at`. A clock that was reset to 1970 must not get the item refused. */
+export const saveTimeOf = (savedAt: number): string | undefined =>
+  instant.safeParse(new Date(savedAt).toISOString()).data;
 
 /** One request of a queued write. */
 export interface Step<Payload, E extends Endpoint = Endpoint> {

@@ -67,6 +67,15 @@ test("sums the week's write-offs in pieces from Monday, and counts waiting retur
       body: { id: randomUUID(), reason, lines },
     });
   }
+  // Saved last week with no signal.
+  await chain.hill.call(api.createWriteOff, {
+    body: {
+      id: randomUUID(),
+      reason: 'damaged',
+      lines,
+      at: '2027-01-02T12:00:00Z',
+    },
+  });
   for (const moves of [0, 0, 0, 1, 1, 2]) {
     const id = randomUUID();
     await chain.outlet.call(api.createReturn, {

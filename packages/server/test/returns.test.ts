@@ -121,3 +121,15 @@ test('an empty return is refused', async () => {
     detail: expect.stringContaining('at least one line'),
   });
 });
+
+test('a collection is never dated before its approval, whatever the phone says', async () => {
+  const { id } = await request();
+  chain.server.clock.advance(60_000);
+  await move(chain.manager, { id }, 'approved');
+  chain.server.clock.advance(60_000);
+  const { events } = await chain.driver.call(api.moveReturn, {
+    params: { id },
+    body: { status: 'collected', at: '2020-01-01T00:00:00Z' },
+  });
+  expect(events[2].at).toBe(events[1].at);
+});

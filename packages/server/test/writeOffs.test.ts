@@ -235,6 +235,32 @@ describe('write-offs', () => {
       expect(await seenBy(client)).toEqual([404, false]);
   });
 
+  test.each([
+    ['two days ago', -2 * day, -2 * day],
+    ['tomorrow', day, 0],
+    ['a year ago', -365 * day, 0],
+  ])(
+    'saved %s by the phone, keep a plausible time beside their arrival',
+    async (_, claimed, kept) => {
+      const fromNow = ms =>
+        new Date(+chain.server.clock.now() + ms).toISOString();
+      const body = await input();
+      const made = (await send({ ...body, at: fromNow(claimed) })).body;
+      expect(made).toMatchObject({ at: fromNow(kept), createdAt: fromNow(0) });
+      // Release 1.0 sends no time, and its repeat is the same write-off.
+      expect((await send(body)).body).toEqual(made);
+    },
+  );
+
+  test('from before the time was kept show their arrival', async () => {
+    const { id, createdAt } = (await send(await input())).body;
+    await chain.server.sql('update write_offs set at = null where id = $1', [
+      id,
+    ]);
+    const read = await chain.outlet.call(api.writeOff, { params: { id } });
+    expect(read.at).toBe(createdAt);
+  });
+
   test('the same id again is the same write-off, and cannot be edited or read through it', async () => {
     const body = await input();
     const [a, b] = await Promise.all([send(body), send(body)]);

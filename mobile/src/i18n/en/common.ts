@@ -15,6 +15,7 @@ export const common = {
 
   from: 'From',
   to: 'To',
+  arrived: 'Reached the server',
   note: 'Note',
   notSent: 'Not sent',
   reason: 'Reason',

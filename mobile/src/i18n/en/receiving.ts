@@ -134,7 +134,6 @@ export const receiving = {
     outlet: 'Outlet',
     made: '{{moment}} · {{session}} session',
     by: 'Received by {{name}}',
-    arrived: 'Reached the server',
     pallets: 'Pallets',
     palletCount: '{{received}} of {{total}} received',
     missingPallets: 'Missing pallets',

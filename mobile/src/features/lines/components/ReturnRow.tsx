@@ -19,13 +19,12 @@ interface Props {
 export function ReturnRow({ summary, time, namesOutlet }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { id, number, kind, status, unsent, location, lineCount, createdAt } =
-    summary;
+  const { id, number, kind, status, unsent, location, lineCount } = summary;
   const facts = [number, t('common.lines', { count: lineCount })];
   return (
     <Row
       label={namesOutlet ? location.name : t(`returns.kinds.${kind}`)}
-      detail={`${facts.filter(Boolean).join(' · ')}\n${time.moment(createdAt)}`}
+      detail={`${facts.filter(Boolean).join(' · ')}\n${time.moment(summary.at ?? summary.createdAt)}`}
       value={
         <ProgressChips status={number ? status : undefined} unsent={unsent} />
       }

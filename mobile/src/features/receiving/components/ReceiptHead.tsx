@@ -94,10 +94,7 @@ export function ReceiptHead({ receipt }: { receipt: ShownReceipt }) {
           />
         )}
         {!!createdAt && time.moment(createdAt) !== time.moment(receipt.at) && (
-          <Row
-            label={t('receiving.receipt.arrived')}
-            value={time.moment(createdAt)}
-          />
+          <Row label={t('common.arrived')} value={time.moment(createdAt)} />
         )}
       </Section>
       {missing.length > 0 && (

@@ -20,7 +20,15 @@ export function WriteOffScreen({ navigation, route }: ScreenProps<'WriteOff'>) {
     <LinesPage
       title={query.data?.number ?? t('writeOffs.one')}
       query={query}
-      above={({ reason, note, location, createdAt, createdByName, unsent }) => (
+      above={({
+        reason,
+        note,
+        location,
+        createdAt,
+        at = createdAt,
+        createdByName,
+        unsent,
+      }) => (
         <Section>
           {unsent && seq !== undefined && (
             <Row
@@ -35,7 +43,10 @@ export function WriteOffScreen({ navigation, route }: ScreenProps<'WriteOff'>) {
             value={t(`common.reasons.${reason}`)}
           />
           <Row label={t('writeOffs.outlet')} value={location.name} />
-          <Row label={t('writeOffs.recorded')} value={time.moment(createdAt)} />
+          <Row label={t('writeOffs.recorded')} value={time.moment(at)} />
+          {time.moment(createdAt) !== time.moment(at) && (
+            <Row label={t('common.arrived')} value={time.moment(createdAt)} />
+          )}
           <Row label={t('writeOffs.by')} value={createdByName} />
           {!!note && <Row label={t('common.note')} detail={note} />}
         </Section>

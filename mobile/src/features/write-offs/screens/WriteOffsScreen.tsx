@@ -29,9 +29,10 @@ export function WriteOffsScreen({ navigation }: ScreenProps<'WriteOffs'>) {
           detail={[
             ...(isOutlet ? [] : [location.name]),
             // Beside a chip, one line would break between a number and its word.
-            [time.moment(writeOff.createdAt), totalsText(writeOff)].join(
-              unsent ? '\n' : ' · ',
-            ),
+            [
+              time.moment(writeOff.at ?? writeOff.createdAt),
+              totalsText(writeOff),
+            ].join(unsent ? '\n' : ' · '),
           ].join('\n')}
           value={unsent && <StatusChip status={unsent} />}
           chevron

@@ -63,9 +63,11 @@ export async function dashboardOf(
     [dcId],
   );
 
+  // By when they were saved. None arrives before that, so `created_at` lets the index narrow the search.
   const writtenOff = await db.query<Dashboard['writeOffs'][number]>(
     `select reason, sum(total_pieces) as pieces from write_offs
-     where dc_id = $1 and created_at >= $2 and created_at < $3 group by reason`,
+     where dc_id = $1 and created_at >= $2
+       and coalesce(at, created_at) >= $2 and coalesce(at, created_at) < $3 group by reason`,
     [dcId, startOf(monday), startOf(monday.add({ weeks: 1 }))],
   );
 

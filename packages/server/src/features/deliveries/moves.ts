@@ -8,6 +8,7 @@ import {
 import type { Db } from '../../db/database';
 import { type Caller, isInScope } from '../../http/callers';
 import { notFound, Refusal } from '../../http/refusal';
+import { plausibleTime } from '../../time';
 import { type Actor, recordEvents } from '../events/events';
 import { findDelivery } from './access';
 import { readDeliverySummary } from './read';
@@ -50,21 +51,6 @@ export async function setDeliveryStatus(
   await recordEvents(tx, 'delivery', changes, actor, at);
   return true;
 }
-
-/** A phone's clock may be wrong, but nothing happens to a delivery before it is planned or after now. */
-export const plausibleTime = (
-  claimed: string | undefined,
-  plannedAt: string,
-  now: Date,
-): Date =>
-  claimed
-    ? new Date(
-        Math.min(
-          Math.max(Date.parse(claimed), Date.parse(plannedAt)),
-          now.getTime(),
-        ),
-      )
-    : now;
 
 export async function moveDelivery(
   tx: Db,

@@ -68,6 +68,7 @@ const made = {
   created_at: 'd.created_at',
   created_by: emailOf('d.created_by'),
 };
+const saved = { saved_at: 'coalesce(d.at, d.created_at)' };
 const product = { sku: 'p.sku', product: 'p.name' };
 const amount = { unit: 'l.unit', qty: 'l.qty' };
 const line = { ...product, ...amount, pieces: 'l.pieces' };
@@ -164,6 +165,7 @@ export const sheets: Record<ExportKind, Sheet> = {
       rejection_reason: 'd.rejection_reason',
       ...line,
       reason: 'l.reason',
+      ...saved,
     },
   ),
   'write-offs': documents(
@@ -178,6 +180,7 @@ export const sheets: Record<ExportKind, Sheet> = {
       note: 'd.note',
       photo: 'd.photo_path',
       ...line,
+      ...saved,
     },
   ),
 };

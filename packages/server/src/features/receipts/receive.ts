@@ -8,12 +8,9 @@ import { columnsOf, type Db } from '../../db/database';
 import type { Person } from '../../http/callers';
 import { claimId } from '../../http/documents';
 import { Refusal } from '../../http/refusal';
+import { plausibleTime } from '../../time';
 import { findDelivery } from '../deliveries/access';
-import {
-  deliveryIsVoid,
-  plausibleTime,
-  setDeliveryStatus,
-} from '../deliveries/moves';
+import { deliveryIsVoid, setDeliveryStatus } from '../deliveries/moves';
 import { readDeliverySummary } from '../deliveries/read';
 import { lockSource, settleSource } from '../deliveries/sources';
 import { recordEvents } from '../events/events';

@@ -17,7 +17,7 @@ import { linesOf } from '../lines/lines';
 const selectReturns = (more = '') => `
   select r.id, r.number, r.version, r.kind, r.status, r.location_id, ${locationName('l')} as location,
          r.dc_id, dc.name as dc_name, r.line_count, r.total_pieces, r.created_by,
-         p.name as created_by_name, r.created_at ${more}
+         p.name as created_by_name, coalesce(r.at, r.created_at) as at, r.created_at ${more}
   from returns r
   join locations l on l.id = r.location_id
   join locations dc on dc.id = r.dc_id

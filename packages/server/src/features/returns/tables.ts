@@ -42,6 +42,8 @@ export const returns = pgTable(
     rejectionReason: text(),
     ...totalColumns(),
     createdBy: profileId(),
+    /** When it was saved on the phone. Null in rows from release 1.0. */
+    at: instant(),
     createdAt: instant().notNull(),
   },
   t => [

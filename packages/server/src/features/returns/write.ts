@@ -11,6 +11,7 @@ import type { Db } from '../../db/database';
 import type { Person } from '../../http/callers';
 import { claimId } from '../../http/documents';
 import { Refusal } from '../../http/refusal';
+import { plausibleSaveTime, plausibleTime } from '../../time';
 import { suppliersOf } from '../chain/suppliers';
 import { eventsOf, recordEvents } from '../events/events';
 import { countLines, insertLines } from '../lines/lines';
@@ -20,7 +21,7 @@ import { findReturn } from './read';
 export async function createReturns(
   tx: Db,
   author: Person<'outlet'>,
-  input: ReturnInput,
+  { at, ...input }: ReturnInput,
   now: Date,
 ): Promise<string[]> {
   const { fingerprint, isRepeat } = await claimId(tx, 'returns', author, input);
@@ -32,6 +33,7 @@ export async function createReturns(
     return made.map(row => row.id);
   }
 
+  const savedAt = plausibleSaveTime(at, now);
   const suppliers = await suppliersOf(tx, author);
   const counted = await countLines(tx, input.lines);
   const ids: string[] = [];
@@ -40,8 +42,8 @@ export async function createReturns(
     const lines = counted.filter(line => suppliers[line.dcLine] === dcId);
     await tx.query(
       `insert into returns (id, fingerprint, kind, location_id, dc_id, note,
-                            line_count, total_pieces, created_by, created_at)
-       values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)`,
+                            line_count, total_pieces, created_by, created_at, at)
+       values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)`,
       [
         ...[
           id,
@@ -51,14 +53,14 @@ export async function createReturns(
           dcId,
           input.note ?? '',
         ],
-        ...[lines.length, totalPieces(lines), author.profileId, now],
+        ...[lines.length, totalPieces(lines), author.profileId, now, savedAt],
       ],
     );
     await insertLines(tx, 'return', id, lines);
     ids.push(id);
   }
   const changes = ids.map(docId => ({ docId, status: 'requested' }));
-  await recordEvents(tx, 'return', changes, author, now);
+  await recordEvents(tx, 'return', changes, author, savedAt);
   return ids;
 }
 
@@ -69,7 +71,7 @@ export async function moveReturn(
   tx: Db,
   caller: Person,
   id: string,
-  { status, reason }: ReturnMove,
+  { status, reason, at }: ReturnMove,
   now: Date,
 ): Promise<void> {
   const { from, by } = returnMoves[status];
@@ -81,8 +83,8 @@ export async function moveReturn(
       `Only ${roleNames[by]} can mark a return ${status}.`,
     );
   }
+  const events = await eventsOf(tx, 'return', id);
   if (found.status !== from) {
-    const events = await eventsOf(tx, 'return', id);
     if (events.some(event => event.status === status)) return;
     throw new Refusal(
       'invalid_status',
@@ -94,5 +96,7 @@ export async function moveReturn(
     'update returns set status = $2, rejection_reason = $3, version = version + 1 where id = $1',
     [id, status, status === 'rejected' ? note : null],
   );
-  await recordEvents(tx, 'return', [{ docId: id, status, note }], caller, now);
+  const movedAt = plausibleTime(at, events.at(-1)?.at ?? found.createdAt, now);
+  const changes = [{ docId: id, status, note }];
+  await recordEvents(tx, 'return', changes, caller, movedAt);
 }

@@ -37,6 +37,8 @@ export const writeOffs = pgTable(
     photoPath: text().references(() => uploads.path),
     ...totalColumns(),
     createdBy: profileId(),
+    /** When it was saved on the phone. Null in rows from release 1.0. */
+    at: instant(),
     createdAt: instant().notNull(),
   },
   t => [
