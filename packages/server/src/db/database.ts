@@ -46,6 +46,16 @@ export const valueParsers: Record<number, (text: string) => unknown> = {
 export const camelCase = (name: string): string =>
   name.replace(/_(.)/g, (_, letter: string) => letter.toUpperCase());
 
+/** PostgreSQL gives a prepared statement the same `fields` each time. */
+const namesByFields = new WeakMap<object, string[]>();
+
+function namesOf(fields: { name: string }[]) {
+  const names =
+    namesByFields.get(fields) ?? fields.map(field => camelCase(field.name));
+  namesByFields.set(fields, names);
+  return names;
+}
+
 export function createDb(
   run: Run,
   own: Partial<Pick<Db, 'send' | 'transaction'>> = {},
@@ -58,7 +68,7 @@ export function createDb(
       { prepare } = { prepare: true },
     ) {
       const { fields, rows } = await run(text, values, prepare);
-      const names = fields.map(field => camelCase(field.name));
+      const names = namesOf(fields);
       return rows.map(cells => {
         const row: Record<string, unknown> = {};
         names.forEach((name, index) => (row[name] = cells[index]));

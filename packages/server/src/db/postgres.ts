@@ -1,28 +1,11 @@
 import pg from 'pg';
 
 import { StartupError } from '../startupError';
-import {
-  createDb,
-  type Database,
-  type Db,
-  type Run,
-  valueParsers,
-} from './database';
+import { createDb, type Database, type Db, type Run } from './database';
 import { DatabaseUnavailable, sqlFailure } from './errors';
+import { type RunOnConnection, statementRunner } from './exchange';
 
 const poolSize = 20;
-const maxPreparedStatements = 500;
-const statementNames = new Map<string, string>();
-
-function statementName(text: string) {
-  if (
-    !statementNames.has(text) &&
-    statementNames.size < maxPreparedStatements
-  ) {
-    statementNames.set(text, `s${statementNames.size}`);
-  }
-  return statementNames.get(text);
-}
 
 /** Socket errors have no SQLSTATE; classes 08 and 57P mean that the server is going away. */
 function asUnavailable(error: unknown) {
@@ -36,69 +19,44 @@ function unavailable(cause: unknown) {
   return new DatabaseUnavailable(message || code, { cause });
 }
 
-/** Statements issued together leave in one packet, which costs far less than one each. */
-function holdUntilNextTick({ connection: { stream } }: pg.PoolClient) {
-  if (stream.writableCorked > 0) return;
-  stream.cork();
-  process.nextTick(() => stream.uncork());
-}
-
-function run(
-  client: pg.PoolClient,
-  ...[text, values, prepare]: Parameters<Run>
-) {
-  holdUntilNextTick(client);
-  const name = prepare ? statementName(text) : undefined;
-  const statement: pg.QueryArrayConfig = {
-    name,
-    text,
-    values,
-    rowMode: 'array',
-  };
-  // Given a Query, pg makes one slow copy of its settings, not two.
-  return new Promise<pg.QueryArrayResult>((resolve, reject) => {
-    client.query(
-      new pg.Query(statement, (error, result) =>
-        error ? reject(error) : resolve(result as pg.QueryArrayResult),
-      ),
-    );
-  }).catch((error: Error) => {
-    // The driver's trace ends at the socket, and ours names the caller.
-    Error.captureStackTrace(error);
-    throw asUnavailable(error);
-  });
+function runnerOf(client: pg.PoolClient): RunOnConnection {
+  const run = statementRunner(client);
+  return (text, values, prepare) =>
+    run(text, values, prepare).catch((error: Error) => {
+      // The driver's trace ends at the socket, and ours names the caller.
+      Error.captureStackTrace(error);
+      throw asUnavailable(error);
+    });
 }
 
 async function inTransaction<Result>(
-  client: pg.PoolClient,
+  run: RunOnConnection,
   work: (tx: Db) => Promise<Result>,
 ) {
   // Once a statement fails, the ones behind it only report that it did.
   let firstFailure: unknown;
   let isOpen = true;
-  const runInside: Run = (...statement) =>
+  const fail = (error: unknown) => Promise.reject((firstFailure ??= error));
+  const runInside: Run = (text, values, prepare) =>
     isOpen
-      ? run(client, ...statement).catch(error =>
-          Promise.reject((firstFailure ??= error)),
-        )
+      ? run(text, values, prepare).catch(fail)
       : Promise.reject(new Error('The transaction has ended'));
   const send: Db['send'] = async (text, values) => {
     runInside(text, values, true).catch(() => {});
   };
 
   await send('begin', []);
-  let result: Result;
   try {
-    result = await work(createDb(runInside, { send }));
+    const result = await work(createDb(runInside, { send }));
+    isOpen = false;
+    const { command } = await run('commit', [], true).catch(fail);
+    if (command !== 'COMMIT' || firstFailure) throw firstFailure;
+    return result;
   } catch (error) {
     isOpen = false;
-    await run(client, 'rollback', [], false);
+    await run('rollback', [], false);
     throw error;
   }
-  isOpen = false;
-  const { command } = await run(client, 'commit', [], false);
-  if (command !== 'COMMIT' || firstFailure) throw firstFailure;
-  return result;
 }
 
 function checkAddress(connectionString: string) {
@@ -113,19 +71,13 @@ function checkAddress(connectionString: string) {
 
 export function connectPostgres(connectionString: string): Database {
   checkAddress(connectionString);
-  const types = new pg.TypeOverrides();
-  for (const [id, parse] of Object.entries(valueParsers)) {
-    types.setTypeParser(Number(id), parse);
-  }
   const pool = new pg.Pool({
     connectionString,
-    types,
     max: poolSize,
     connectionTimeoutMillis: 10_000,
     idleTimeoutMillis: 60_000,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
-    pipeline: true,
     application_name: 'outlet-link',
     // Compiling a plan costs more than any of our queries takes to run.
     options: '-c jit=off -c timezone=UTC -c datestyle=ISO',
@@ -135,15 +87,19 @@ export function connectPostgres(connectionString: string): Database {
   pool.on('error', () => {});
   pool.on('connect', client => client.on('error', () => {}));
 
+  const runners = new WeakMap<pg.PoolClient, RunOnConnection>();
+
   async function withConnection<Result>(
-    work: (client: pg.PoolClient) => Promise<Result>,
+    work: (run: RunOnConnection) => Promise<Result>,
   ) {
     const client = await pool
       .connect()
       .catch(error => Promise.reject(unavailable(error)));
+    const run = runners.get(client) ?? runnerOf(client);
+    runners.set(client, run);
     let broken = false;
     try {
-      return await work(client);
+      return await work(run);
     } catch (error) {
       broken = error instanceof DatabaseUnavailable;
       throw error;
@@ -153,10 +109,9 @@ export function connectPostgres(connectionString: string): Database {
   }
 
   const db = createDb(
-    (...statement) => withConnection(client => run(client, ...statement)),
+    (...statement) => withConnection(run => run(...statement)),
     {
-      transaction: work =>
-        withConnection(client => inTransaction(client, work)),
+      transaction: work => withConnection(run => inTransaction(run, work)),
     },
   );
   return Object.assign(db, { close: () => pool.end() });
