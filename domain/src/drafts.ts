@@ -14,7 +14,7 @@ const seenValue = {
 /** An absolute value for one line: quantities are never added together. */
 export const draftChange = z.union(
   [
-    z.object({ productId: id, remove: z.literal(true), ...seenValue }),
+    z.object({ remove: z.literal(true), productId: id, ...seenValue }),
     lineInput.extend(seenValue),
   ],
   `Expected a productId with a unit (${units.join(', ')}) and a number as qty, or with remove: true`,

@@ -8,18 +8,18 @@ import Fastify, {
   type FastifyRequest,
   LogController,
 } from 'fastify';
-import { validatorCompiler } from 'fastify-type-provider-zod';
-import helmet from 'helmet';
 
 import { headerNames, limits } from '@outlet-link/domain';
 
 import { features } from './features';
 import { acceptBodies } from './http/bodies';
-import { addRoute } from './http/endpoints';
+import { addRoute, checkInput } from './http/endpoints';
 import { guardRoutes } from './http/gate';
+import { toJson } from './http/json';
 import { describeRoutes } from './http/openApi';
 import { sendProblem } from './http/problems';
 import { notFound } from './http/refusal';
+import { securityHeaders } from './http/securityHeaders';
 import { serveWebApp } from './http/webApp';
 import type { Services } from './services';
 import { minute } from './time';
@@ -33,26 +33,6 @@ export interface AppOptions {
   /** Where log lines go, if not to standard output. */
   logStream?: { write(line: string): void };
 }
-
-const contentPolicy = {
-  defaultSrc: ["'self'"],
-  // SQLite and the barcode reader are WebAssembly.
-  scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
-  // react-native-web writes its styles at run time.
-  styleSrc: ["'self'", "'unsafe-inline'"],
-  imgSrc: ["'self'", 'data:', 'blob:'],
-  mediaSrc: ["'self'", 'data:', 'blob:'],
-  connectSrc: ["'self'", 'data:', 'blob:'],
-  objectSrc: ["'none'"],
-  baseUri: ["'none'"],
-  formAction: ["'self'"],
-  frameAncestors: ["'none'"],
-};
-
-const setSecurityHeaders = helmet({
-  contentSecurityPolicy: { useDefaults: false, directives: contentPolicy },
-  xFrameOptions: { action: 'deny' },
-});
 
 /** One line a request, with neither headers nor query string nor body. */
 function logRequests(app: FastifyInstance) {
@@ -85,7 +65,8 @@ export async function buildApp(
     request.arrivedAt = clock();
     reply.header(headerNames.serverTime, request.arrivedAt.toISOString());
     reply.header('cache-control', 'no-store');
-    setSecurityHeaders(request.raw, reply.raw, done);
+    reply.headers(securityHeaders);
+    done();
   }
   const app = Fastify({
     logger: { level: settings.logLevel, stream: options.logStream },
@@ -100,8 +81,8 @@ export async function buildApp(
   });
   const services = { ...base, log: app.log };
 
-  app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(() => reply => JSON.stringify(reply));
+  app.setValidatorCompiler(checkInput);
+  app.setSerializerCompiler(() => toJson);
   app.setErrorHandler(sendProblem);
   app.setNotFoundHandler((request, reply) =>
     sendProblem(notFound('address'), request, reply),

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import type { FastifyInstance, FastifySchema } from 'fastify';
+import { validatorCompiler } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
 import { type Endpoint, problem } from '@outlet-link/domain';
@@ -39,6 +40,15 @@ function schemaOf(endpoint: Endpoint, access: Access): FastifySchema {
     },
   };
 }
+
+/** Each schema is compiled when first used, which keeps the start quick. */
+export const checkInput: typeof validatorCompiler = route => {
+  let check: ReturnType<typeof validatorCompiler> | undefined;
+  return input => {
+    check ??= validatorCompiler({ ...route, schema: z.compile(route.schema) });
+    return check(input);
+  };
+};
 
 /** Fails on a reply that breaks its schema or holds a field that the schema lacks. */
 function checkReply(schema: z.ZodType, result: unknown) {

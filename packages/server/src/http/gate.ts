@@ -1,4 +1,4 @@
-import { createHash, timingSafeEqual } from 'node:crypto';
+import { hash, timingSafeEqual } from 'node:crypto';
 
 import rateLimit from '@fastify/rate-limit';
 import type { FastifyInstance } from 'fastify';
@@ -21,7 +21,7 @@ declare module 'fastify' {
   }
 }
 
-const digest = (secret: string) => createHash('sha256').update(secret).digest();
+const digest = (secret: string) => hash('sha256', secret, 'buffer');
 
 function keyHolders({ backOfficeKey, warehouseKey }: Services['settings']) {
   const holders: [string | undefined, System][] = [

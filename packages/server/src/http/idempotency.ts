@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 
 import type { Db } from '../db/database';
 import { day, earlier } from '../time';
@@ -17,11 +17,12 @@ interface Write {
 }
 
 const shortHash = (prefix: string, content: string | Uint8Array) =>
-  createHash('sha256')
-    .update(`${prefix}\n`)
-    .update(content)
-    .digest('hex')
-    .slice(0, 32);
+  hash(
+    'sha256',
+    typeof content === 'string'
+      ? `${prefix}\n${content}`
+      : Buffer.concat([Buffer.from(`${prefix}\n`), content]),
+  ).slice(0, 32);
 
 interface Steps<Result> {
   perform(tx: Db): Promise<Result>;

@@ -92,21 +92,31 @@ export function route<
 ): Route {
   const answer: Route['answer'] = async (services, request, reply) => {
     const { caller, params, query, body, arrivedAt: now, log } = request;
+    const { db, settings, clock } = services;
     const context = {
-      ...services,
-      ...{ log, now, caller, params, query, body, request, reply },
+      db,
+      settings,
+      clock,
+      log,
+      now,
+      caller,
+      params,
+      query,
+      body,
+      request,
+      reply,
     } as Context<E, A>;
-    const upload = (await receive?.(context)) as U;
+    const upload = (receive && (await receive(context))) as U;
     if (endpoint.method === 'GET' || replay === 'never' || !caller) {
       return handle({ ...context, upload });
     }
 
-    const perform = (db: Db) => {
+    const perform = (tx: Db) => {
       checkAuthor(caller, body ?? query);
-      return handle({ ...context, db, upload });
+      return handle({ ...context, db: tx, upload });
     };
     const key = request.headers[headerNames.idempotencyKey];
-    if (!key) return services.db.transaction(perform);
+    if (!key) return db.transaction(perform);
     const write = {
       owner: caller.profileId ?? caller.kind,
       key: String(key),
@@ -114,7 +124,7 @@ export function route<
       body: receive ? upload.bytes : request.bodyText,
       at: now,
     };
-    return writeOnce(services.db, write, {
+    return writeOnce(db, write, {
       perform,
       keep: result => (replay ? replay.keep(result) : result),
       restore: async kept =>

@@ -1,12 +1,16 @@
 import type { OrderableProduct, Product } from '@outlet-link/domain';
 
 import type { Db } from '../../db/database';
+import { memoise } from '../../memo';
 
 export type ProductFacts = OrderableProduct & Pick<Product, 'sku' | 'name'>;
 
 /** Selects the stamp that `lookUpProducts` needs, to save it a statement of its own. */
 export const catalogueStamp =
   '(select stamp from catalogue_versions order by version desc limit 1)';
+
+/** The catalogue has only a few different lists. */
+const sharedUnits = memoise((list: Product['allowedUnits']) => list);
 
 const capacity = 60_000;
 let cache = { stamp: '', products: new Map<string, ProductFacts>() };
@@ -32,7 +36,10 @@ export async function lookUpProducts(
        from products where id = any($1)`,
       [missing],
     );
-    for (const row of rows) products.set(row.id, row);
+    for (const row of rows) {
+      row.allowedUnits = sharedUnits(row.allowedUnits);
+      products.set(row.id, row);
+    }
   }
   return products;
 }

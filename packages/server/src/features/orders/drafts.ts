@@ -16,13 +16,31 @@ import type { Person } from '../../http/callers';
 import { Refusal } from '../../http/refusal';
 import { lookUpProducts } from '../catalogue/lookup';
 import { type Lateness, type Merge, mergeChanges } from './mergeChanges';
-import { assemble, detailOf, headerColumns, type OrderHeader } from './read';
+import {
+  assemble,
+  detailOf,
+  headerColumns,
+  linesTakenBy,
+  type OrderHeader,
+} from './read';
 import { rememberLines, takeLines } from './recentLines';
 
 /**
  * Locks the outlet's draft, starting one if there is none. Looking before
  * inserting keeps each edit from using up an order number.
  */
+const openDraftSql = `with existing as (
+    select * from orders
+    where location_id = $1 and channel = $2 and status = 'draft' for no key update
+  ), started as (
+    insert into orders (location_id, channel, created_by, created_at, updated_at)
+    select $1, $2, $3, $4, $4 where not exists (select from existing)
+    on conflict (location_id, channel) where status = 'draft'
+      do update set version = orders.version
+    returning *
+  )
+  select ${headerColumns} from (table existing union all table started) o`;
+
 async function openDraft(
   tx: Db,
   author: Person,
@@ -30,20 +48,12 @@ async function openDraft(
   now: Date,
 ) {
   return only(
-    await tx.query<OrderHeader>(
-      `with existing as (
-         select * from orders
-         where location_id = $1 and channel = $2 and status = 'draft' for no key update
-       ), started as (
-         insert into orders (location_id, channel, created_by, created_at, updated_at)
-         select $1, $2, $3, $4, $4 where not exists (select from existing)
-         on conflict (location_id, channel) where status = 'draft'
-           do update set version = orders.version
-         returning *
-       )
-       select ${headerColumns} from (table existing union all table started) o`,
-      [author.locationId, channel, author.profileId, now],
-    ),
+    await tx.query<OrderHeader>(openDraftSql, [
+      author.locationId,
+      channel,
+      author.profileId,
+      now,
+    ]),
   );
 }
 
@@ -86,7 +96,19 @@ async function latenessOf(
 }
 
 /** Ids, units and numbers need none of the quoting that the drivers spend time on. */
-const plainArray = (values: unknown[]) => `{${values.map(String).join()}}`;
+const plainArray = (values: unknown[]) => `{${values.join()}}`;
+
+const addLinesSql = `insert into order_lines (order_id, set_by, position, product_id, unit, qty, pieces,
+                           pieces_per_pack, packs_per_carton, already_in)
+  select $1, $2, $3::bigint + n, product_id, unit, qty, pieces, per_pack, per_carton, already_in
+  from unnest($4::uuid[], $5::text[], $6::int[], $7::bigint[], $8::int[], $9::int[], $10::text[])
+    with ordinality as l (product_id, unit, qty, pieces, per_pack, per_carton, already_in, n)`;
+
+const setLinesSql = `${addLinesSql}
+  on conflict (order_id, product_id) do update set
+    set_by = excluded.set_by, unit = excluded.unit, qty = excluded.qty, pieces = excluded.pieces,
+    pieces_per_pack = excluded.pieces_per_pack, packs_per_carton = excluded.packs_per_carton,
+    already_in = excluded.already_in`;
 
 async function saveMerge(
   tx: Db,
@@ -102,50 +124,25 @@ async function saveMerge(
     updatedAt: now.toISOString(),
   };
   const revision = randomUUID();
-  rememberLines(draft.id, revision, lines);
-  // Positions only have to rise, so each version of a draft has a range of its own.
-  const firstPosition = draft.version * limits.linesPerDocument;
+  rememberLines({ ...draft, revision }, lines);
+  if (removedIds.length > 0) {
+    await tx.send(
+      'delete from order_lines where order_id = $1 and product_id = any($2)',
+      [draft.id, removedIds],
+    );
+  }
+  await tx.send(draft.lineCount === 0 ? addLinesSql : setLinesSql, [
+    draft.id,
+    author.profileId,
+    // Positions only have to rise, so each version of a draft has a range of its own.
+    draft.version * limits.linesPerDocument,
+    ...columnsOf(written, 'productId', 'unit', 'qty', 'pieces', 'piecesPerPack', 'packsPerCarton').map(plainArray),
+    plainArray(written.map(line => line.alreadyIn ?? 'null')),
+  ]);
   await tx.send(
-    `with header as (
-       update orders set version = $2, line_count = $3, total_pieces = $4, updated_at = $5,
-         revision = $16 where id = $1
-     ), removed as (
-       delete from order_lines where $6::uuid[] <> '{}' and order_id = $1 and product_id = any($6)
-     )
-     insert into order_lines (order_id, set_by, position, product_id, unit, qty, pieces,
-                              pieces_per_pack, packs_per_carton, already_in)
-     select $1, $7, $8::bigint + n, product_id, unit, qty, pieces, per_pack, per_carton, already_in
-     from unnest($9::uuid[], $10::text[], $11::int[], $12::bigint[], $13::int[], $14::int[], $15::text[])
-       with ordinality as l (product_id, unit, qty, pieces, per_pack, per_carton, already_in, n)
-     ${
-       draft.lineCount === 0
-         ? ''
-         : `on conflict (order_id, product_id) do update set
-              set_by = excluded.set_by, unit = excluded.unit, qty = excluded.qty, pieces = excluded.pieces,
-              pieces_per_pack = excluded.pieces_per_pack, packs_per_carton = excluded.packs_per_carton,
-              already_in = excluded.already_in`
-     }`,
-    [
-      draft.id,
-      saved.version,
-      saved.lineCount,
-      saved.totalPieces,
-      now,
-      removedIds,
-      author.profileId,
-      firstPosition,
-      ...columnsOf(
-        written,
-        'productId',
-        'unit',
-        'qty',
-        'pieces',
-        'piecesPerPack',
-        'packsPerCarton',
-        'alreadyIn',
-      ).map(plainArray),
-      revision,
-    ],
+    `update orders set version = $2, line_count = $3, total_pieces = $4, updated_at = $5, revision = $6
+     where id = $1`,
+    [draft.id, saved.version, saved.lineCount, saved.totalPieces, saved.updatedAt, revision],
   );
   return saved;
 }
@@ -158,17 +155,19 @@ export async function editDraft(
   now: Date,
 ): Promise<ReplyOf<typeof api.editDraft>> {
   const draft = await openDraft(tx, author, channel, now);
-  const [stored, late] = await Promise.all([
+  const productIds = edit.changes.map(change => change.productId);
+  const [stored, late, products] = await Promise.all([
     takeLines(tx, draft),
     latenessOf(tx, draft, channel, edit),
+    lookUpProducts(tx, draft.stamp, productIds),
   ]);
-  const products = await lookUpProducts(
-    tx,
-    draft.stamp,
-    [...stored, ...edit.changes].map(line => line.productId),
-  );
 
-  const merge = mergeChanges(stored, edit.changes, products, author, late);
+  const merge = mergeChanges(stored, edit.changes, {
+    products,
+    takes: linesTakenBy(draft),
+    author,
+    late,
+  });
   if (merge.lines.length > limits.linesPerDocument) {
     throw new Refusal(
       'invalid_request',
@@ -177,7 +176,7 @@ export async function editDraft(
   }
   const hasChanged = merge.written.length + merge.removedIds.length > 0;
   return {
-    ...assemble(draft, merge.lines, products),
+    ...assemble(draft, merge.lines),
     ...(hasChanged && (await saveMerge(tx, draft, merge, author, now))),
     notices: merge.notices,
   };

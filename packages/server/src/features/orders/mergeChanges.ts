@@ -1,6 +1,8 @@
 import {
   type DraftChange,
   type DraftNotice,
+  type OrderChannel,
+  type OrderLine,
   piecesOf,
   sameAmount,
 } from '@outlet-link/domain';
@@ -8,7 +10,7 @@ import {
 import type { Person } from '../../http/callers';
 import { Refusal } from '../../http/refusal';
 import type { ProductFacts } from '../catalogue/lookup';
-import type { StoredLine } from './read';
+import { describeLine, type StoredLine } from './read';
 
 /** What became of the draft that late edits were meant for. */
 export interface Lateness {
@@ -17,9 +19,17 @@ export interface Lateness {
   orderedIn: Map<string, string>;
 }
 
+interface Circumstances {
+  /** Those that the changes name. */
+  products: ReadonlyMap<string, ProductFacts>;
+  takes: OrderChannel[];
+  author: Pick<Person, 'profileId' | 'name'>;
+  late?: Lateness;
+}
+
 export interface Merge {
   /** The whole draft afterwards, in order. */
-  lines: StoredLine[];
+  lines: OrderLine[];
   written: StoredLine[];
   removedIds: string[];
   notices: DraftNotice[];
@@ -42,11 +52,9 @@ const sameLine = (a: StoredLine, b: StoredLine) =>
   (Object.keys(a) as (keyof StoredLine)[]).every(key => a[key] === b[key]);
 
 export function mergeChanges(
-  stored: StoredLine[],
+  stored: OrderLine[],
   changes: DraftChange[],
-  products: ReadonlyMap<string, ProductFacts>,
-  author: Pick<Person, 'profileId' | 'name'>,
-  late?: Lateness,
+  { products, takes, author, late }: Circumstances,
 ): Merge {
   const lines = new Map(stored.map(line => [line.productId, line]));
   const written: StoredLine[] = [];
@@ -105,7 +113,7 @@ export function mergeChanges(
       alreadyIn: late?.orderedIn.get(productId) ?? null,
     };
     if (previous && sameLine(line, previous)) continue;
-    lines.set(productId, line);
+    lines.set(productId, describeLine(line, product, takes));
     written.push(line);
   }
 

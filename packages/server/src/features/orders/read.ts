@@ -40,11 +40,11 @@ export type OrderHeader = OrderSummary & {
 
 export type StoredLine = Omit<OrderLine, 'sku' | 'name' | 'fault'>;
 
+const headerById = `select ${headerColumns} from orders o where id = $1`;
+const lockedHeaderById = `${headerById} for no key update`;
+
 const selectHeader = (db: Db, id: string, lock: boolean) =>
-  db.query<OrderHeader>(
-    `select ${headerColumns} from orders o where id = $1 ${lock ? 'for no key update' : ''}`,
-    [id],
-  );
+  db.query<OrderHeader>(lock ? lockedHeaderById : headerById, [id]);
 
 /** Until it is submitted, an order is the outlet's alone. */
 export async function findOrder(
@@ -64,76 +64,83 @@ export async function findOrder(
   throw notFound('order');
 }
 
-export const storedLinesOf = (db: Db, orderId: string): Promise<StoredLine[]> =>
-  db.query<StoredLine>(
-    `select product_id, unit, qty, pieces, pieces_per_pack, packs_per_carton, already_in,
-            p.id as set_by, coalesce(p.name, '') as set_by_name
-     from order_lines l left join profiles p on p.id = l.set_by
-     where order_id = $1 order by position`,
-    [orderId],
-  );
-
-/** Adds each product's name and, given the lines that a draft takes, its fault. */
-function describeLines(
-  lines: Iterable<StoredLine>,
-  products: ReadonlyMap<string, ProductFacts>,
+/** Adds the product's name and, given the lines that a draft takes, the fault. */
+export const describeLine = (
+  line: StoredLine,
+  product: ProductFacts,
   takes?: OrderChannel[],
-): OrderLine[] {
-  return Array.from(lines, line => {
-    const product = products.get(line.productId) as ProductFacts;
-    return {
-      productId: line.productId,
-      sku: product.sku,
-      name: product.name,
-      unit: line.unit,
-      qty: line.qty,
-      pieces: line.pieces,
-      piecesPerPack: line.piecesPerPack,
-      packsPerCarton: line.packsPerCarton,
-      setBy: line.setBy,
-      setByName: line.setByName,
-      alreadyIn: line.alreadyIn,
-      fault: takes ? faultOf(line, product, takes) : null,
-    };
-  });
-}
+): OrderLine => ({
+  productId: line.productId,
+  sku: product.sku,
+  name: product.name,
+  unit: line.unit,
+  qty: line.qty,
+  pieces: line.pieces,
+  piecesPerPack: line.piecesPerPack,
+  packsPerCarton: line.packsPerCarton,
+  setBy: line.setBy,
+  setByName: line.setByName,
+  alreadyIn: line.alreadyIn,
+  fault: takes ? faultOf(line, product, takes) : null,
+});
 
 export const draftSupplyOf = (header: OrderHeader): Supply | undefined =>
   header.supplies?.find(({ channel }) => channel === channelOf(header));
 
 /** The lines whose products a draft may hold: its own, or for Van Sales all of the home DC's. */
-function linesTakenBy(draft: OrderHeader) {
+export function linesTakenBy(draft: OrderHeader): OrderChannel[] {
   const dcId = draftSupplyOf(draft)?.dcId;
   const fromSameDc = (draft.supplies ?? []).filter(each => each.dcId === dcId);
   return [channelOf(draft), ...fromSameDc.map(each => each.channel)];
 }
 
-/** An order without its events and deliveries, of which a draft has none. */
-export function assemble(
+export async function linesOf(
+  db: Db,
   header: OrderHeader,
-  lines: StoredLine[],
-  products: ReadonlyMap<string, ProductFacts>,
-): Order {
-  const { revision, reviewedVersion, stamp, supplies, ...summary } = header;
-  const supply = draftSupplyOf(header);
+): Promise<OrderLine[]> {
+  const lines = await db.query<StoredLine>(
+    `select product_id, unit, qty, pieces, pieces_per_pack, packs_per_carton, already_in,
+            p.id as set_by, coalesce(p.name, '') as set_by_name
+     from order_lines l left join profiles p on p.id = l.set_by
+     where order_id = $1 order by position`,
+    [header.id],
+  );
+  const ids = lines.map(line => line.productId);
+  const products = await lookUpProducts(db, header.stamp, ids);
   const takes = header.status === 'draft' ? linesTakenBy(header) : undefined;
+  return lines.map(line =>
+    describeLine(line, products.get(line.productId) as ProductFacts, takes),
+  );
+}
+
+/** An order without its events and deliveries, of which a draft has none. */
+export function assemble(header: OrderHeader, lines: OrderLine[]): Order {
+  // A draft shows the DC that would supply it if it were submitted now.
+  const { dcId, dcName } = draftSupplyOf(header) ?? header;
   return {
-    ...summary,
-    // A draft shows the DC that would supply it if it were submitted now.
-    ...(supply && { dcId: supply.dcId, dcName: supply.dcName }),
-    lines: describeLines(lines, products, takes),
+    id: header.id,
+    number: header.number,
+    version: header.version,
+    type: header.type,
+    dcLine: header.dcLine,
+    status: header.status,
+    locationId: header.locationId,
+    location: header.location,
+    dcId,
+    dcName,
+    deliveryDate: header.deliveryDate,
+    deliverySlot: header.deliverySlot,
+    cutoffAt: header.cutoffAt,
+    lineCount: header.lineCount,
+    totalPieces: header.totalPieces,
+    createdBy: header.createdBy,
+    createdAt: header.createdAt,
+    submittedAt: header.submittedAt,
+    updatedAt: header.updatedAt,
+    lines,
     events: [],
     deliveries: [],
   };
-}
-
-export async function withLines(
-  db: Db,
-  header: OrderHeader,
-  lines: StoredLine[],
-): Promise<Order> {
-  const ids = lines.map(line => line.productId);
-  return assemble(header, lines, await lookUpProducts(db, header.stamp, ids));
 }
 
 /**
@@ -154,7 +161,7 @@ export async function rereadOrder(db: Db, id: string): Promise<Order> {
 }
 
 export async function detailOf(db: Db, header: OrderHeader): Promise<Order> {
-  const order = await withLines(db, header, await storedLinesOf(db, header.id));
+  const order = assemble(header, await linesOf(db, header));
   if (header.status === 'draft') return order;
   return {
     ...order,

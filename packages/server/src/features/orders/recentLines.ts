@@ -1,16 +1,25 @@
-import type { Db } from '../../db/database';
-import { type OrderHeader, type StoredLine, storedLinesOf } from './read';
+import type { OrderLine } from '@outlet-link/domain';
 
-const capacityInLines = 100_000;
+import type { Db } from '../../db/database';
+import { writeLinesOnce } from '../../http/json';
+import { linesOf, linesTakenBy, type OrderHeader } from './read';
+
+const capacityInLines = 50_000;
 
 /**
  * The lines that this process last wrote to each draft, oldest first. An order
  * is keyed line by line, and each edit and the submit need all that came before.
- * Each write has a random revision, so one that was rolled back, or overtaken
- * in another process, never matches the draft's row.
  */
-const recent = new Map<string, { revision: string; lines: StoredLine[] }>();
+const recent = new Map<string, { basis: string; lines: OrderLine[] }>();
 let linesHeld = 0;
+
+/**
+ * All that a draft's lines and their faults depend on. Each write has a random
+ * revision, so one that was rolled back, or overtaken in another process, never
+ * matches the draft's row.
+ */
+const basisOf = (draft: OrderHeader) =>
+  [draft.revision, draft.stamp, ...linesTakenBy(draft)].join();
 
 function take(draftId: string) {
   const entry = recent.get(draftId);
@@ -19,13 +28,10 @@ function take(draftId: string) {
   return entry;
 }
 
-export function rememberLines(
-  draftId: string,
-  revision: string,
-  lines: StoredLine[],
-): void {
-  take(draftId);
-  if (lines.length > 0) recent.set(draftId, { revision, lines });
+export function rememberLines(draft: OrderHeader, lines: OrderLine[]): void {
+  take(draft.id);
+  writeLinesOnce(lines);
+  if (lines.length > 0) recent.set(draft.id, { basis: basisOf(draft), lines });
   linesHeld += lines.length;
   for (const oldest of recent.keys()) {
     if (linesHeld <= capacityInLines) break;
@@ -37,8 +43,8 @@ export function rememberLines(
 export async function takeLines(
   tx: Db,
   draft: OrderHeader,
-): Promise<StoredLine[]> {
+): Promise<OrderLine[]> {
   const entry = take(draft.id);
-  if (entry?.revision === draft.revision) return entry.lines;
-  return draft.lineCount > 0 ? storedLinesOf(tx, draft.id) : [];
+  if (entry?.basis === basisOf(draft)) return entry.lines;
+  return draft.lineCount > 0 ? linesOf(tx, draft) : [];
 }

@@ -6,11 +6,11 @@ import { Refusal } from '../../http/refusal';
 import { recordEvents } from '../events/events';
 import { windowAt } from '../schedule/windows';
 import {
+  assemble,
   detailOf,
   draftSupplyOf,
   findOrder,
   type OrderHeader,
-  withLines,
 } from './read';
 import { takeLines } from './recentLines';
 
@@ -35,10 +35,10 @@ function checkLines(lines: OrderLine[]) {
   if (lines.length === 0) {
     throw new Refusal('empty_draft', 'Add a product before submitting.');
   }
+  if (!lines.some(line => line.fault)) return;
   const faulty = lines.flatMap(({ productId, sku, fault }) =>
     fault ? [{ productId, sku, fault }] : [],
   );
-  if (faulty.length === 0) return;
   const named = faulty.slice(0, skusNamed).map(line => line.sku);
   const rest = faulty.length - named.length;
   throw new Refusal(
@@ -67,7 +67,7 @@ export async function submitOrder(
     throw draftChanged(header);
   }
 
-  const draft = await withLines(tx, header, await takeLines(tx, header));
+  const draft = assemble(header, await takeLines(tx, header));
   const supply = draftSupplyOf(header);
   if (!supply) {
     throw new Refusal(

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 
 import type { Profile } from '@outlet-link/domain';
 
@@ -11,7 +11,7 @@ import { minute } from '../../time';
 const accessTokenLife = 15 * minute;
 
 export const hashOf = (secret: string): string =>
-  createHash('sha256').update(secret).digest('base64url');
+  hash('sha256', secret, 'base64url');
 
 /** A profile as stored: it may have no role, and then no workplace. */
 export type StoredProfile = Omit<Profile, 'role'> & {
@@ -50,22 +50,23 @@ function callerOf(signInId: string, profile: StoredProfile): Caller {
   };
 }
 
+// The first sub-select hides the list's length, so PostgreSQL keeps one plan instead of making
+// one a call. The second makes that plan a look-up for each token, never a scan of a small table.
+const holdersSql = `select holder.* from unnest((select $1::text[])) wanted, lateral (
+  select t.access_hash, t.issued_at, t.sign_in_id, ${profileColumns}
+  from token_pairs t
+  join sign_ins s on s.id = t.sign_in_id
+  join profiles p on p.id = s.profile_id ${workplaceJoin}
+  where t.access_hash = wanted limit 1) holder`;
+
 /** Finds who holds an access token: afresh each time, so that a reset, a move or a disabled account bites at once. */
 export function tokenReader(
   db: Db,
 ): (accessToken: string, now: Date) => Promise<Caller | undefined> {
   const find = batched(async hashes => {
-    // The sub-select hides the list's length, so PostgreSQL keeps one plan instead of making one a call.
     const rows = await db.query<
       StoredProfile & { accessHash: string; issuedAt: string; signInId: string }
-    >(
-      `select t.access_hash, t.issued_at, t.sign_in_id, ${profileColumns}
-       from token_pairs t
-       join sign_ins s on s.id = t.sign_in_id
-       join profiles p on p.id = s.profile_id ${workplaceJoin}
-       where t.access_hash = any((select $1::text[])::text[])`,
-      [hashes],
-    );
+    >(holdersSql, [hashes]);
     return new Map(rows.map(row => [row.accessHash, row]));
   });
   return async (accessToken, now) => {
