@@ -280,4 +280,25 @@ describe('history', () => {
       onOrderPieces: 36,
     });
   });
+
+  test('a poll of usual items gets 304 until an order comes, closes or grows too old', async () => {
+    let etag = '';
+    async function poll() {
+      const reply = await van.send(api.usualItems, {
+        headers: { 'if-none-match': etag },
+      });
+      etag = reply.headers.get('etag');
+      return reply.status;
+    }
+    expect([await poll(), await poll()]).toEqual([200, 304]);
+    const order = await placeOrder(van, [await line(pizza, 3)]);
+    expect([await poll(), await poll()]).toEqual([200, 304]);
+    await move(order, 'accepted');
+    expect(await poll()).toBe(304);
+    await move(order, 'delivered');
+    expect(await poll()).toBe(200);
+    server.clock.set(new Date(Date.parse(morning) + 57 * day));
+    expect(await poll()).toBe(200);
+    server.clock.set(morning);
+  });
 });

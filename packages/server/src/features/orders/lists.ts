@@ -5,17 +5,13 @@ import {
   type OrdersQuery,
   type OrderSummary,
   type ReplyOf,
-  type UsualItem,
 } from '@outlet-link/domain';
 
 import type { Db } from '../../db/database';
 import { type Caller, scopeOf } from '../../http/callers';
 import { newestFirst } from '../../http/paging';
-import { day, earlier } from '../../time';
 import { draftsOf } from './drafts';
 import { summaryColumns } from './read';
-
-const usualPeriod = 8 * 7 * day;
 
 export async function listOrders(
   db: Db,
@@ -50,27 +46,4 @@ export async function listOrders(
     { prepare: false },
   );
   return page.pageOf(rows, row => row.submittedAt);
-}
-
-export function usualItemsOf(
-  db: Db,
-  locationId: string,
-  now: Date,
-): Promise<UsualItem[]> {
-  return db.query<UsualItem>(
-    `with recent as (
-       select id, status = any($3) as is_open,
-              row_number() over (order by submitted_at desc, number desc) as age
-       from orders where location_id = $1 and submitted_at > $2 and status <> 'cancelled'
-     )
-     select product_id,
-            (array_agg(unit order by age))[1] as last_unit,
-            (array_agg(qty order by age))[1] as last_qty,
-            percentile_cont(0.5) within group (order by pieces) as median_pieces,
-            coalesce(sum(pieces) filter (where is_open), 0) as on_order_pieces
-     from recent join order_lines on order_id = recent.id
-     group by product_id order by product_id`,
-    [locationId, earlier(now, usualPeriod), openOrderStatuses],
-    { prepare: false },
-  );
 }

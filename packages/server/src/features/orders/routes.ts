@@ -5,9 +5,10 @@ import { type Feature, route } from '../../http/route';
 import { acceptDueOrders, changeStatus, discardDraft } from './decisions';
 import { draftsOf, editDraft } from './drafts';
 import { incomingOrders } from './incoming';
-import { listOrders, usualItemsOf } from './lists';
+import { listOrders } from './lists';
 import { readOrder, rereadOrder } from './read';
 import { submitOrder } from './submit';
+import { etagOf, recentOrdersOf, usualItemsIn } from './usualItems';
 
 const outlet = ['outlet'] as const;
 const supplySide = ['dc_manager', 'back_office', 'warehouse'] as const;
@@ -95,10 +96,18 @@ export const orders: Feature = {
     }),
     route(api.usualItems, {
       access: outlet,
-      handle: async ({ db, caller, now }) => ({
-        items: await usualItemsOf(db, caller.locationId, now),
-        next: null,
-      }),
+      // Every phone polls this, and summing eight weeks of lines is the costliest read.
+      async handle({ db, caller, now, request, reply }) {
+        const recent = await recentOrdersOf(db, caller.locationId, now);
+        const etag = etagOf(recent);
+        reply.header('etag', etag);
+        // The ETag plugin then answers 304, with no body.
+        const isHeld = request.headers['if-none-match'] === etag;
+        return {
+          items: isHeld ? [] : await usualItemsIn(db, recent),
+          next: null,
+        };
+      },
     }),
   ],
 };
