@@ -55,9 +55,15 @@ export class Database {
     };
   }
 
-  /** No write can come between the statements of one `read`. */
-  read<Result>(work: (sql: Reader) => Promise<Result>): Promise<Result> {
-    return this.mutex.runExclusive(() => work(this.reader));
+  /**
+   * No write can come between the statements of one `read`. An urgent one goes
+   * ahead of all that wait, so it may miss a write that was begun before it.
+   */
+  read<Result>(
+    work: (sql: Reader) => Promise<Result>,
+    { urgent = false } = {},
+  ): Promise<Result> {
+    return this.mutex.runExclusive(() => work(this.reader), Number(urgent));
   }
 
   async write<Result>(

@@ -5,7 +5,11 @@ import {
   useEffect,
   useState,
 } from 'react';
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import {
+  notifyManager,
+  QueryClient,
+  QueryClientProvider,
+} from '@tanstack/react-query';
 import { Provider } from 'react-redux';
 
 import type { Profile } from '@outlet-link/domain';
@@ -23,6 +27,9 @@ interface Posting {
   account: Account;
   poller: Poller;
 }
+
+// The default is a timer, which lets a frame and other work come between a read and its showing.
+notifyManager.setScheduler(tell => queueMicrotask(tell));
 
 /** Every query reads the phone's own database, so none waits for a network or ever goes stale by itself. */
 function createQueryClient(): QueryClient {

@@ -7,7 +7,7 @@ export {
   usePosting,
   useProfile,
 } from './PhoneProvider';
-export { type DataQuery, useData } from './useData';
+export { type DataQuery, useData, useReadAhead } from './useData';
 export { useKeepChanges } from './useKeepChanges';
 export { useNow } from './useNow';
 export { usePhoto } from './usePhoto';

@@ -1,11 +1,16 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useIsFocused } from '@react-navigation/native';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { NoAnswer, Superseded } from '@/api/errors';
 
-import type { Source } from '../core/source';
+import type { Account } from '../core/account';
+import type { Source, Stored } from '../core/source';
 import { durationText } from '../timeText';
 import { useOffline, usePosting } from './PhoneProvider';
 
@@ -20,6 +25,22 @@ export interface DataQuery<Data> {
   refresh(): Promise<void>;
   loadMore?: () => void;
 }
+
+const queryOf = <Data>(
+  account: Account,
+  source: Source<Data>,
+  urgent: boolean,
+) => ({
+  queryKey: [account.scope, source.key],
+  queryFn: () => account.db.read(sql => source.read(sql, account), { urgent }),
+  meta: { topics: source.topics },
+});
+
+/** Every poll moves the time of the last check, which shows only when the data may be out of date. */
+const withoutAge = <Data>({ data, hasMore }: Stored<Data>): Stored<Data> => ({
+  data,
+  hasMore,
+});
 
 /**
  * Shows what the phone holds at once, and reads it again after each write that
@@ -41,11 +62,11 @@ export function useData<Data>(
   }>();
 
   const stored = useQuery({
-    queryKey: [account.scope, source.key],
-    queryFn: () => account.db.read(sql => source.read(sql, account)),
-    meta: { topics: source.topics },
+    ...queryOf(account, source, keepPrevious),
+    select: offline || failure ? undefined : withoutAge,
     // Screens further down the stack catch up when they come back.
     enabled: focused,
+    notifyOnChangeProps: focused ? undefined : [],
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   });
 
@@ -101,6 +122,20 @@ export function useData<Data>(
     refresh,
     loadMore: hasMore ? loadMore : undefined,
   };
+}
+
+/** Long enough for the render that follows. */
+const keptAheadMs = 1_000;
+
+/** Reads a source that is about to be shown, so that `useData` has it from the start. It never rejects. */
+export function useReadAhead(): <Data>(source: Source<Data>) => Promise<void> {
+  const queries = useQueryClient();
+  const { account } = usePosting();
+  return source =>
+    queries.prefetchQuery({
+      ...queryOf(account, source, true),
+      gcTime: keptAheadMs,
+    });
 }
 
 /** The banner or the sign-in screen already says so. */
