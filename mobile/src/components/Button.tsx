@@ -7,6 +7,7 @@ import { Icon } from './Icon';
 import { Text, type TextTone, useInk } from './Text';
 import { Touchable } from './Touchable';
 import { type PressHandler, usePress } from './usePress';
+import { withSteadyPress } from './withSteadyPress';
 
 const inks = {
   primary: 'onSolid',
@@ -24,7 +25,7 @@ interface ButtonProps {
   disabled?: boolean;
 }
 
-export function Button({
+export const Button = withSteadyPress(function Button({
   label,
   onPress,
   variant = 'primary',
@@ -61,7 +62,7 @@ export function Button({
       </Text>
     </Touchable>
   );
-}
+});
 
 interface IconButtonProps {
   icon: IconName;
@@ -71,7 +72,7 @@ interface IconButtonProps {
   disabled?: boolean;
 }
 
-export function IconButton({
+export const IconButton = withSteadyPress(function IconButton({
   icon,
   label,
   onPress,
@@ -88,7 +89,7 @@ export function IconButton({
       <Icon name={icon} tone={tone} />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

@@ -76,6 +76,15 @@ function Header({ title, actions }: Pick<FrameProps, 'title' | 'actions'>) {
   );
 }
 
+/** A page's `toolbar`. A body that does not scroll may draw its own, to keep its state from the page. */
+export function Toolbar({ children }: { children: ReactNode }) {
+  return (
+    <View style={[useStyles().toolbar, { paddingHorizontal: useGutter() }]}>
+      {children}
+    </View>
+  );
+}
+
 /** Everything around a screen's body, clear of the notch, home bar and keyboard. */
 export function Frame({
   title,
@@ -105,9 +114,7 @@ export function Frame({
       </View>
       <View role="main" style={styles.fill}>
         {banner}
-        {!!toolbar && (
-          <View style={[styles.toolbar, { paddingHorizontal }]}>{toolbar}</View>
-        )}
+        {!!toolbar && <Toolbar>{toolbar}</Toolbar>}
         <View style={styles.fill}>{children}</View>
         {dock ? (
           <BelowToasts

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
 
 import type { IconName } from '@/theme';
@@ -12,7 +13,12 @@ interface Props {
   label?: string;
 }
 
-export function Icon({ name, tone, size = 24, label }: Props) {
+export const Icon = memo(function Icon({
+  name,
+  tone,
+  size = 24,
+  label,
+}: Props) {
   return (
     <MaterialDesignIcons
       name={name}
@@ -24,4 +30,4 @@ export function Icon({ name, tone, size = 24, label }: Props) {
         : { 'aria-hidden': true })}
     />
   );
-}
+});

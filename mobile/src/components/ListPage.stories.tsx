@@ -5,8 +5,6 @@ import { ListPage } from './ListPage';
 import { Picture } from './Picture';
 import { Row } from './Row';
 import { SearchBox } from './SearchBox';
-import { Cell, Section } from './Section';
-import { Text } from './Text';
 
 export default { title: 'ListPage', parameters: { wholeScreen: true } };
 
@@ -49,20 +47,3 @@ export function TwoThousandRows() {
     />
   );
 }
-
-export const Grid = () => (
-  <ListPage
-    title="Fruit & Vegetable"
-    minCardWidth={150}
-    sections={[{ items: names.slice(0, 15) }]}
-    keyOf={name => name}
-    renderItem={name => (
-      <Section>
-        <Cell>
-          <Picture source={null} size={96} width="100%" />
-          <Text>{name}</Text>
-        </Cell>
-      </Section>
-    )}
-  />
-);

@@ -2,13 +2,14 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { dataUriOf } from '@/platform/photos.shared';
+import type { ImageSource } from '@/platform/RemoteImage.types';
 
-import { Picture, type PictureSource } from './Picture';
+import { Picture } from './Picture';
 import { Cell } from './Section';
 
 interface Props {
   /** The bytes while only the phone has it, and its address afterwards. */
-  photo: Uint8Array | PictureSource;
+  photo: Uint8Array | ImageSource;
 }
 
 /** A row of a Section that shows a photo large. */

@@ -1,20 +1,14 @@
-import { useMemo, useState } from 'react';
-import { type DimensionValue, StyleSheet, View } from 'react-native';
-import { Image } from 'expo-image';
+import { memo } from 'react';
+import { type DimensionValue, View } from 'react-native';
 
+import { RemoteImage } from '@/platform/RemoteImage';
+import type { ImageSource } from '@/platform/RemoteImage.types';
 import { type IconName, makeStyles } from '@/theme';
 
 import { Icon } from './Icon';
 
-export interface PictureSource {
-  uri: string;
-  headers?: Record<string, string>;
-  /** Names the stored copy, so that it outlives a change of token. */
-  cacheKey?: string;
-}
-
 interface Props {
-  source: PictureSource | null | undefined;
+  source: ImageSource | null | undefined;
   /** The height, and the width too unless that is given. */
   size?: number;
   width?: DimensionValue;
@@ -24,7 +18,23 @@ interface Props {
   label?: string;
 }
 
-export function Picture({
+const borderRadius = 6;
+
+const Placeholder = memo(function Placeholder({
+  icon,
+  size,
+}: {
+  icon: IconName;
+  size: number;
+}) {
+  return (
+    <View style={useStyles().blank}>
+      <Icon name={icon} tone="muted" size={Math.min(40, size * 0.55)} />
+    </View>
+  );
+});
+
+export const Picture = memo(function Picture({
   source,
   size = 40,
   width = size,
@@ -32,52 +42,27 @@ export function Picture({
   placeholder = 'package-variant-closed',
   label,
 }: Props) {
-  const styles = useStyles();
-  // In browsers, expo-image fetches again whenever the source is a new object.
-  const serialised = JSON.stringify(source ?? null);
-  const stable = useMemo<PictureSource | null>(
-    () => JSON.parse(serialised),
-    [serialised],
-  );
-  // By address, because a list reuses this component for other pictures.
-  const [loadedUri, setLoadedUri] = useState<string>();
-  const loaded = !!source && loadedUri === source.uri;
   return (
     <View
-      style={[styles.frame, { width, height: size }, !loaded && styles.blank]}
+      style={{ width, height: size }}
       {...(label
         ? { accessible: true, role: 'img', 'aria-label': label }
         : { 'aria-hidden': true })}
     >
-      {!loaded && (
-        <Icon
-          name={placeholder}
-          tone="muted"
-          size={Math.min(40, size * 0.55)}
-        />
-      )}
-      {source && (
-        <Image
-          source={stable}
-          recyclingKey={source.uri}
-          cachePolicy="memory-disk"
-          contentFit={fit}
-          accessibilityLabel=""
-          onLoad={() => setLoadedUri(source.uri)}
-          style={[StyleSheet.absoluteFill, !loaded && styles.hidden]}
-        />
-      )}
+      <RemoteImage
+        {...{ source, fit, borderRadius }}
+        placeholder={<Placeholder icon={placeholder} size={size} />}
+      />
     </View>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors }) => ({
-  frame: {
+  blank: {
+    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: 6,
-    overflow: 'hidden',
+    borderRadius,
+    backgroundColor: colors.field,
   },
-  blank: { backgroundColor: colors.field },
-  hidden: { opacity: 0 },
 }));

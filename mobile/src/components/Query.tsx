@@ -71,7 +71,7 @@ export function Freshness({ query }: { query: PageQuery<unknown> }) {
 }
 
 export function usePullToRefresh(
-  query: PageQuery<unknown> | undefined,
+  query: Pick<PageQuery<unknown>, 'refresh'> | undefined,
 ): ReactElement<RefreshControlProps> | undefined {
   const { colors, tones } = useTheme();
   const [refreshing, setRefreshing] = useState(false);

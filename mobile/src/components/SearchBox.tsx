@@ -1,5 +1,5 @@
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { makeStyles, radius, space } from '@/theme';
@@ -13,10 +13,21 @@ interface Props extends Omit<InputProps, 'style'> {
   label: string;
   value: string;
   onChangeText(text: string): void;
+  /** The box keeps its own text, which `value` follows late: `value` sets only the first. */
+  keepsText?: boolean;
+  onClear?(): void;
   trailing?: ReactNode;
 }
 
-export function SearchBox({ label, trailing, ...input }: Props) {
+export function SearchBox({
+  label,
+  value,
+  keepsText,
+  onClear,
+  trailing,
+  ...input
+}: Props) {
+  const [defaultValue] = useState(value);
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -30,16 +41,18 @@ export function SearchBox({ label, trailing, ...input }: Props) {
         autoCapitalize="none"
         autoCorrect={false}
         {...input}
+        {...(keepsText ? { defaultValue } : { value })}
         style={styles.input}
       />
-      {input.value !== '' && (
+      {/* Hidden rather than absent, so that the first key need not build it. */}
+      <View style={value === '' && styles.hidden}>
         <IconButton
           icon="close-circle"
           tone="muted"
           label={t('common.field.clearSearch')}
-          onPress={() => input.onChangeText('')}
+          onPress={onClear ?? (() => input.onChangeText(''))}
         />
-      )}
+      </View>
       {trailing}
     </View>
   );
@@ -53,5 +66,6 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radius.card,
     backgroundColor: colors.card,
   },
+  hidden: { display: 'none' },
   input: { flex: 1, paddingHorizontal: space.sm },
 }));

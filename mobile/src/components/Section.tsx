@@ -84,9 +84,14 @@ export function Cell({
 const useStyles = makeStyles(({ colors }) => ({
   title: { paddingHorizontal: space.lg, paddingBottom: 6 },
   footer: { paddingHorizontal: space.lg, paddingTop: space.sm },
-  card: { backgroundColor: colors.card, overflow: 'hidden' },
-  top: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  card: { backgroundColor: colors.card },
+  top: {
+    overflow: 'hidden',
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+  },
   bottom: {
+    overflow: 'hidden',
     borderBottomLeftRadius: radius.card,
     borderBottomRightRadius: radius.card,
   },

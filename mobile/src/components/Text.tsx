@@ -4,7 +4,7 @@ import {
   type TextProps as NativeTextProps,
 } from 'react-native';
 
-import { fontFamily, type Tone, typography, useTheme } from '@/theme';
+import { fontFamily, makeStyles, type Tone, typography } from '@/theme';
 
 export type TextTone = Tone | 'muted' | 'onSolid';
 
@@ -15,12 +15,17 @@ interface Props extends NativeTextProps {
   struck?: boolean;
 }
 
+const useInks = makeStyles(({ colors, tones }) => ({
+  ...(Object.fromEntries(
+    Object.entries(tones).map(([tone, { color }]) => [tone, { color }]),
+  ) as Record<Tone, { color: string }>),
+  plain: { color: colors.text },
+  muted: { color: colors.muted },
+  onSolid: { color: colors.onSolid },
+}));
+
 export function useInk(tone: TextTone | undefined): string {
-  const { colors, tones } = useTheme();
-  if (!tone) return colors.text;
-  return tone === 'muted' || tone === 'onSolid'
-    ? colors[tone]
-    : tones[tone].color;
+  return useInks()[tone ?? 'plain'].color;
 }
 
 export function Text({
@@ -32,14 +37,14 @@ export function Text({
   children,
   ...rest
 }: Props) {
-  const color = useInk(tone);
+  const inks = useInks();
   return (
     <NativeText
       {...rest}
       style={[
         styles.text,
         styles[variant],
-        { color },
+        inks[tone ?? 'plain'],
         centered && styles.centered,
         struck && styles.struck,
         style,

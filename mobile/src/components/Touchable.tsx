@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import type {
-  AccessibilityProps,
-  StyleProp,
-  ViewProps,
-  ViewStyle,
+import {
+  type AccessibilityProps,
+  Platform,
+  type StyleProp,
+  type ViewProps,
+  type ViewStyle,
 } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
@@ -32,7 +33,8 @@ export function Touchable({
   return (
     <TouchableRipple
       {...rest}
-      borderless
+      // It keeps the ripple within round corners. Browsers do without, and each clip slows their painting.
+      borderless={Platform.OS !== 'web'}
       role={role}
       rippleColor={colors.pressed}
       underlayColor={colors.pressed}

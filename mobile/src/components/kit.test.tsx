@@ -139,11 +139,12 @@ describe('ListPage', () => {
       { title: 'None', items: [] },
       { footer: 'End', items: ['d'] },
     ];
-    expect(listEntries(sections, String, 2)).toMatchObject([
+    expect(listEntries(sections, String)).toMatchObject([
       { text: 'A' },
-      { items: ['a', 'b'], index: 0, first: true, last: false },
-      { items: ['c'], index: 2, first: false, last: true },
-      { items: ['d'], index: 3, first: true, last: true },
+      { item: 'a', index: 0, first: true, last: false },
+      { item: 'b', index: 1, first: false, last: false },
+      { item: 'c', index: 2, first: false, last: true },
+      { item: 'd', index: 3, first: true, last: true },
       { text: 'End' },
     ]);
   });

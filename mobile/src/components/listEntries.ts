@@ -19,14 +19,14 @@ export function sectionsBy<Item>(
   return [...byTitle].map(([title, group]) => ({ title, items: group }));
 }
 
-/** One slice of a grouped list: a heading, a line of items or a footnote. */
+/** One slice of a grouped list: a heading, an item or a footnote. */
 export type ListEntry<Item> =
   | { kind: 'title' | 'footer'; key: string; text: string }
   | {
-      kind: 'items';
+      kind: 'item';
       key: string;
-      items: readonly Item[];
-      /** The first item's place among the items of all sections. */
+      item: Item;
+      /** Its place among the items of all sections. */
       index: number;
       first: boolean;
       last: boolean;
@@ -38,7 +38,6 @@ export type ListEntry<Item> =
 export function listEntries<Item>(
   sections: readonly ListSection<Item>[],
   keyOf: (item: Item) => string,
-  columns: number,
 ): ListEntry<Item>[] {
   const entries: ListEntry<Item>[] = [];
   let itemsBefore = 0;
@@ -46,18 +45,17 @@ export function listEntries<Item>(
     if (items.length === 0) return;
     if (title)
       entries.push({ kind: 'title', key: `title:${section}`, text: title });
-    for (let start = 0; start < items.length; start += columns) {
-      const line = items.slice(start, start + columns);
+    items.forEach((item, at) =>
       entries.push({
-        kind: 'items',
-        key: line.map(keyOf).join(),
-        items: line,
-        index: itemsBefore + start,
-        first: start === 0,
-        last: start + columns >= items.length,
-        spaced: start === 0 && !title,
-      });
-    }
+        kind: 'item',
+        key: keyOf(item),
+        item,
+        index: itemsBefore + at,
+        first: at === 0,
+        last: at === items.length - 1,
+        spaced: at === 0 && !title,
+      }),
+    );
     if (footer)
       entries.push({ kind: 'footer', key: `footer:${section}`, text: footer });
     itemsBefore += items.length;

@@ -18,7 +18,7 @@ export { StatusTimeline } from './components/StatusTimeline';
 export { useCategoryChoice } from './hooks/useCategoryChoice';
 export { useKeying } from './hooks/useKeying';
 export { type Ordering, useOrdering } from './hooks/useOrdering';
-export { useProductList } from './hooks/useProductList';
+export { useProductSearch } from './hooks/useProductSearch';
 export { useUnusualQuestion } from './hooks/useUnusualQuestion';
 export { needsQuestion, type QuantityItem } from './keying';
 export {

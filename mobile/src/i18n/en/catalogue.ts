@@ -2,6 +2,7 @@ export const catalogue = {
   title: 'New order',
   lines: 'Choose a line',
   asList: 'Order sheet',
+  allCategories: 'In all categories',
   searchAll: 'Search all lines',
   product: {
     title: 'Product',

@@ -1,12 +1,12 @@
-import { memo } from 'react';
+import { createContext, memo, use } from 'react';
 import { View } from 'react-native';
-import { useTranslation } from 'react-i18next';
 
-import type { Amount, Product } from '@outlet-link/domain';
+import { type Amount, type Product, units } from '@outlet-link/domain';
 
-import { Chip, Picture, Text, Touchable } from '@/components';
+import { Chip, Picture, Text, Touchable, withSteadyPress } from '@/components';
 import { usePhoto } from '@/data/hooks';
 import { amountText, nameText } from '@/features/lines';
+import { i18n } from '@/i18n';
 import { makeStyles, radius, space } from '@/theme';
 
 interface Props {
@@ -15,33 +15,59 @@ interface Props {
   onOpen(product: Product): void;
 }
 
-export const ProductCard = memo(function ProductCard({
-  product,
-  inDraft,
-  onOpen,
-}: Props) {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const photo = usePhoto(product.photoPaths[0], 'thumb');
+/** Each search gives every card another product. It goes straight to the face, past the button around it. */
+const Shown = createContext<Props | null>(null);
+
+const unitNames = Object.fromEntries(
+  units.map(unit => [unit, i18n.t(`common.units.${unit}`)]),
+);
+
+function Thumbnail() {
+  const { product } = use(Shown) as Props;
   return (
-    <Touchable onPress={() => onOpen(product)} style={styles.card}>
-      <View style={styles.picture}>
-        <Picture source={photo} size={88} />
-      </View>
+    <Picture source={usePhoto(product.photoPaths[0], 'thumb')} size={88} />
+  );
+}
+
+function Face() {
+  const { product, inDraft } = use(Shown) as Props;
+  const styles = useStyles();
+  return (
+    <>
       <Text variant="callout">{nameText(product.name)}</Text>
       <Text variant="caption" tone="muted">
-        {product.sku}
-        {'\n'}
-        {product.allowedUnits
-          .map(unit => t(`common.units.${unit}`))
-          .join(' · ')}
+        {`${product.sku}\n${product.allowedUnits.map(unit => unitNames[unit]).join(' · ')}`}
       </Text>
       {inDraft && (
         <View style={styles.badge}>
           <Chip solid tone="accent" label={amountText(inDraft)} />
         </View>
       )}
+    </>
+  );
+}
+
+const CardButton = withSteadyPress(function CardButton({
+  onPress,
+}: {
+  onPress(): void;
+}) {
+  const styles = useStyles();
+  return (
+    <Touchable onPress={onPress} style={styles.card}>
+      <View style={styles.picture}>
+        <Thumbnail />
+      </View>
+      <Face />
     </Touchable>
+  );
+});
+
+export const ProductCard = memo(function ProductCard(props: Props) {
+  return (
+    <Shown value={props}>
+      <CardButton onPress={() => props.onOpen(props.product)} />
+    </Shown>
   );
 });
 

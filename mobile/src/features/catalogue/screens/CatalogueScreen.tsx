@@ -1,26 +1,17 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { DcLine, OrderChannel, Product } from '@outlet-link/domain';
+import type { Product } from '@outlet-link/domain';
 
-import { GroupedList, IconButton, Page } from '@/components';
+import { IconButton, Page } from '@/components';
 import { drafts } from '@/data/drafts';
-import { useData, useProfile, useTime } from '@/data/hooks';
-import {
-  linesTakenBy,
-  schedule,
-  suppliedLines,
-  windowOf,
-} from '@/data/schedule';
-import {
-  CutoffRow,
-  ProductSearch,
-  ReviewButton,
-  useCategoryChoice,
-} from '@/features/lines';
+import { useData, useProfile } from '@/data/hooks';
+import { linesTakenBy, schedule, suppliedLines } from '@/data/schedule';
+import { ReviewButton, useCategoryChoice } from '@/features/lines';
 import type { ScreenProps } from '@/routes';
 
-import { ProductGrid } from '../components/ProductGrid';
+import { LineList } from '../components/LineList';
+import { ProductBrowser } from '../components/ProductBrowser';
 
 export function CatalogueScreen({
   route,
@@ -28,9 +19,7 @@ export function CatalogueScreen({
 }: ScreenProps<'Catalogue'>) {
   const { channel, search: firstSearch = '' } = route.params ?? {};
   const { t } = useTranslation();
-  const time = useTime();
   const { dcId } = useProfile();
-  const [search, setSearch] = useState(firstSearch);
   const supply = useData(schedule);
   const { data: allDrafts } = useData(drafts);
   const lines = channel
@@ -38,10 +27,7 @@ export function CatalogueScreen({
     : suppliedLines(supply.data);
   const { chips, categoryIds } = useCategoryChoice(lines);
 
-  const searching = search.trim() !== '';
-  const draftOf = (wanted?: OrderChannel) =>
-    allDrafts?.find(draft => draft.channel === wanted);
-  const draft = draftOf(channel);
+  const draft = allDrafts?.find(each => each.channel === channel);
   const inDraft = useMemo(
     () =>
       new Map(
@@ -61,6 +47,13 @@ export function CatalogueScreen({
     [channel, navigation],
   );
 
+  const lineList = (
+    <LineList
+      drafts={allDrafts}
+      onChoose={line => navigation.push('Catalogue', { channel: line })}
+    />
+  );
+
   return (
     <Page
       scroll={false}
@@ -74,47 +67,18 @@ export function CatalogueScreen({
           />
         )
       }
-      toolbar={
-        <>
-          <ProductSearch
-            label={t('lines.search.label')}
-            assortment={{ lines }}
-            search={search}
-            onSearch={setSearch}
-            onPick={open}
-          />
-          {channel && !searching && chips}
-        </>
-      }
       footer={!!draft?.lines.length && <ReviewButton draft={draft} />}
     >
-      {channel || searching ? (
-        <ProductGrid
-          {...{ lines, search, categoryIds, inDraft }}
-          onOpen={open}
-          onSearchAll={
-            channel && channel !== 'van_sales' && searching
-              ? () => navigation.push('Catalogue', { search })
-              : undefined
-          }
-        />
-      ) : (
-        <GroupedList
-          query={supply}
-          sections={[{ title: t('catalogue.lines'), items: lines }]}
-          keyOf={(line: DcLine) => line}
-          empty={{ title: t('home.noLines') }}
-          renderItem={line => (
-            <CutoffRow
-              channel={line}
-              draft={draftOf(line)}
-              window={windowOf(supply.data, line, time.now)}
-              time={time}
-              onPress={() => navigation.push('Catalogue', { channel: line })}
-            />
-          )}
-        />
-      )}
+      <ProductBrowser
+        {...{ lines, firstSearch, inDraft }}
+        browsing={channel ? { chips, categoryIds } : { instead: lineList }}
+        onOpen={open}
+        onSearchAll={
+          channel && channel !== 'van_sales'
+            ? search => navigation.push('Catalogue', { search })
+            : undefined
+        }
+      />
     </Page>
   );
 }

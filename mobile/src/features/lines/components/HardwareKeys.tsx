@@ -26,10 +26,17 @@ function inserted(before: string, after: string): string {
 export function HardwareKeys({ keying, field, onStep, onHide }: Props) {
   const { t } = useTranslation();
   const heard = useRef('');
-  const entry = useSyncExternalStore(keying.subscribe, () => keying.entry);
+  const name = useSyncExternalStore(
+    keying.subscribe,
+    () => keying.entry?.item.product.name ?? '',
+  );
   useEffect(() => {
-    if (entry?.selected) field.current?.focus();
-  }, [entry, field]);
+    function focusNewEntry() {
+      if (keying.entry?.selected) field.current?.focus();
+    }
+    focusNewEntry();
+    return keying.subscribe(focusNewEntry);
+  }, [keying, field]);
 
   function hear(text: string) {
     const before = heard.current;
@@ -51,9 +58,7 @@ export function HardwareKeys({ keying, field, onStep, onHide }: Props) {
   return (
     <TextInput
       ref={field}
-      aria-label={t('lines.quantityOf', {
-        name: entry?.item.product.name ?? '',
-      })}
+      aria-label={t('lines.quantityOf', { name })}
       onChangeText={hear}
       onKeyPress={event => {
         const { key } = event.nativeEvent;

@@ -23,7 +23,7 @@ import { useData } from '@/data/hooks';
 import { productOf } from '@/data/lineChanges';
 
 import { type SaveChange, useKeying } from '../hooks/useKeying';
-import { useProductList } from '../hooks/useProductList';
+import { useProductSearch } from '../hooks/useProductSearch';
 import type { Keying, QuantityItem } from '../keying';
 import { totalsText } from '../lineText';
 import { bareItem, orderItem, stockItem } from '../quantityItems';
@@ -71,13 +71,13 @@ export function LineEditor<Data, Own extends Line>({
   ...page
 }: Props<Data, Own>) {
   const { t } = useTranslation();
-  const [search, setSearch] = useState('');
   const wantsFocus = useRef(false);
   const [shownLine, showLine] = useState(spotlight);
   useEffect(() => showLine(spotlight), [spotlight]);
-  const searching = search.trim() !== '';
   const assortment = { lines: ordering?.from ?? dcLines, delisted: !ordering };
-  const found = useProductList(assortment, search, []);
+  const finder = useProductSearch(assortment, []);
+  const { search, found } = finder;
+  const searching = search.trim() !== '';
   const byProduct = useMemo(
     () => new Map(lines.map(line => [line.productId, line])),
     [lines],
@@ -136,12 +136,10 @@ export function LineEditor<Data, Own extends Line>({
     toolbar: (
       <ProductSearch
         label={t('lines.search.add')}
-        assortment={assortment}
-        search={search}
-        onSearch={setSearch}
+        finder={finder}
         wantsFocus={wantsFocus}
         onPick={product => {
-          setSearch(product.sku);
+          finder.replace(product.sku);
           void keying.moveTo(itemOf(product));
         }}
       />
@@ -155,7 +153,7 @@ export function LineEditor<Data, Own extends Line>({
         {...found}
         sections={[{ items: found.query.data?.map(itemOf) ?? [] }]}
         onDone={productId => {
-          setSearch('');
+          finder.replace('');
           showLine({ productId });
         }}
       />

@@ -4,16 +4,16 @@ import { useTranslation } from 'react-i18next';
 import type { Product } from '@outlet-link/domain';
 
 import { notifyFailure, SearchBox } from '@/components';
-import { type Assortment, productList } from '@/data/catalogue';
+import { productList } from '@/data/catalogue';
 import { readNow } from '@/data/core/source';
 import { useAccount } from '@/data/hooks';
 import { ScanProductButton } from '@/features/scanning';
 
+import type { Finder } from '../hooks/useProductSearch';
+
 interface Props {
   label: string;
-  assortment: Assortment;
-  search: string;
-  onSearch(search: string): void;
+  finder: Finder;
   /** A product was scanned, or was the only match when Enter was pressed. */
   onPick(product: Product): void;
   /**
@@ -23,15 +23,9 @@ interface Props {
   wantsFocus?: RefObject<boolean>;
 }
 
-export function ProductSearch({
-  label,
-  assortment,
-  search,
-  onSearch,
-  onPick,
-  wantsFocus,
-}: Props) {
+export function ProductSearch({ label, finder, onPick, wantsFocus }: Props) {
   const { t } = useTranslation();
+  const { assortment } = finder;
   const account = useAccount();
 
   function refusalOf({ name, active, dcLine }: Product): string | undefined {
@@ -58,8 +52,11 @@ export function ProductSearch({
   return (
     <SearchBox
       label={label}
-      value={search}
-      onChangeText={onSearch}
+      keepsText
+      ref={finder.field}
+      value={finder.search}
+      onChangeText={finder.hear}
+      onClear={() => finder.replace('')}
       trailing={<ScanProductButton refusalOf={refusalOf} onProduct={onPick} />}
       autoFocus={wantsFocus?.current}
       onFocus={() => {

@@ -1,6 +1,5 @@
 import { memo, useSyncExternalStore } from 'react';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
-import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import {
   type Amount,
@@ -10,20 +9,18 @@ import {
   type Unit,
 } from '@outlet-link/domain';
 
-import { Picture, Row, Text } from '@/components';
-import { usePhoto } from '@/data/hooks';
 import { i18n } from '@/i18n';
-import { makeStyles, radius, size, space, type Tone } from '@/theme';
+import type { Tone } from '@/theme';
 
 import { type Keying, type QuantityItem, readEntry } from '../keying';
 import {
   amountBeside,
-  nameText,
   piecesText,
   quantityErrorText,
   sumText,
   usualText,
 } from '../lineText';
+import { QuantityFace } from './QuantityFace';
 
 interface Props extends QuantityItem {
   keying: Keying;
@@ -71,10 +68,6 @@ function detailOf(
 
 export const QuantityRow = memo(function QuantityRow(props: Props) {
   const { keying, product, rule, line, usual, fault } = props;
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
-  const photo = usePhoto(product.photoPaths?.[0], 'thumb');
   const item = { product, rule, line, usual, unit: props.unit };
   const entry = useSyncExternalStore(keying.subscribe, () =>
     keying.entry?.item.product.id === product.id ? keying.entry : undefined,
@@ -98,62 +91,26 @@ export const QuantityRow = memo(function QuantityRow(props: Props) {
   );
 
   return (
-    <Row
-      testID={`line-${product.sku}`}
-      leading={<Picture source={photo} />}
-      label={nameText(product.name)}
-      detail={
-        error && entry?.held
-          ? t('lines.held', { error })
-          : (error ?? detail.text)
-      }
-      detailTone={error ? 'danger' : detail.tone}
+    <QuantityFace
+      reading={{
+        detail:
+          error && entry?.held
+            ? i18n.t('lines.held', { error })
+            : (error ?? detail.text),
+        detailTone: error ? 'danger' : detail.tone,
+        typed: text,
+        unit,
+        isOpen: !!entry,
+        isSelected: !!entry?.selected,
+        isInvalid: !!error,
+      }}
+      sku={product.sku}
+      name={product.name}
+      photoPath={product.photoPaths?.[0]}
       onPress={() => {
         Keyboard.dismiss();
         void keying.moveTo(item);
       }}
-      value={
-        <View
-          style={[
-            styles.box,
-            { minWidth: 76 * fontScale },
-            entry && styles.open,
-            !!error && styles.invalid,
-          ]}
-        >
-          <Text
-            variant="strong"
-            tone={text ? undefined : 'muted'}
-            style={entry?.selected && !!text && styles.selected}
-          >
-            {text || '–'}
-          </Text>
-          <Text variant="caption" tone="muted">
-            {t(`common.unitWords.${unit}`, { count: Number(text) || 1 })}
-          </Text>
-        </View>
-      }
     />
   );
 });
-
-const useStyles = makeStyles(({ colors, tones }) => ({
-  box: {
-    minHeight: size.touch,
-    paddingHorizontal: space.xs,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 2,
-    borderColor: colors.field,
-    borderRadius: radius.card,
-    backgroundColor: colors.field,
-  },
-  open: { borderColor: tones.accent.color },
-  invalid: { borderColor: tones.danger.color },
-  selected: {
-    paddingHorizontal: space.xs,
-    borderRadius: space.xs,
-    backgroundColor: tones.accent.solid,
-    color: colors.onSolid,
-  },
-}));

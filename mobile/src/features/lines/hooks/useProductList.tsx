@@ -1,21 +1,51 @@
 import { type ComponentProps, type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Product } from '@outlet-link/domain';
 
 import type { ListPage } from '@/components';
 import { type Assortment, catalogueLoad, productList } from '@/data/catalogue';
+import type { Source } from '@/data/core/source';
 import { type DataQuery, useData } from '@/data/hooks';
+import { i18n } from '@/i18n';
 
 import { CatalogueLoad } from '../components/CatalogueLoad';
 
 const firstPage = 30;
 
 /** Spreads into a list's page. */
-interface ProductList {
+export interface ProductList {
   query: DataQuery<Product[]>;
   above: ReactNode;
   empty: ComponentProps<typeof ListPage>['empty'];
+}
+
+const emptyState = (search: string): ProductList['empty'] =>
+  search
+    ? {
+        icon: 'magnify',
+        title: i18n.t('lines.search.none', { search }),
+        message: i18n.t('lines.search.hint'),
+      }
+    : {
+        title: i18n.t('lines.noProducts.title'),
+        message: i18n.t('lines.noProducts.message'),
+      };
+
+export function productsToList(
+  assortment: Assortment,
+  search: string,
+  categoryIds: readonly string[] | undefined,
+  limit = firstPage,
+): Source<Product[]> {
+  const words = search.trim();
+  return productList(
+    {
+      ...assortment,
+      search: words,
+      categoryIds: words ? [] : (categoryIds ?? []),
+    },
+    limit,
+  );
 }
 
 /** Reads a screenful, then twice as much each time the end comes into view. */
@@ -24,17 +54,13 @@ export function useProductList(
   search: string,
   categoryIds: readonly string[] | undefined,
 ): ProductList {
-  const { t } = useTranslation();
-  const words = search.trim();
-  const filter = {
-    ...assortment,
-    search: words,
-    categoryIds: words ? [] : (categoryIds ?? []),
-  };
-  const key = JSON.stringify(filter);
+  const { key } = productsToList(assortment, search, categoryIds);
   const [grown, setGrown] = useState({ key, limit: firstPage });
   const limit = grown.key === key ? grown.limit : firstPage;
-  const query = useData(productList(filter, limit), { keepPrevious: true });
+  const query = useData(
+    productsToList(assortment, search, categoryIds, limit),
+    { keepPrevious: true },
+  );
   const { data: load } = useData(catalogueLoad);
 
   const { data } = query;
@@ -50,15 +76,6 @@ export function useProductList(
       loadMore: canGrow ? () => setGrown({ key, limit: limit * 2 }) : undefined,
     },
     above: load && <CatalogueLoad {...load} />,
-    empty: words
-      ? {
-          icon: 'magnify',
-          title: t('lines.search.none', { search: words }),
-          message: t('lines.search.hint'),
-        }
-      : {
-          title: t('lines.noProducts.title'),
-          message: t('lines.noProducts.message'),
-        },
+    empty: data?.length ? undefined : emptyState(search.trim()),
   };
 }

@@ -17,7 +17,7 @@ import {
   useCategoryChoice,
   useKeying,
   useOrdering,
-  useProductList,
+  useProductSearch,
 } from '@/features/lines';
 import type { ScreenProps } from '@/routes';
 
@@ -31,7 +31,6 @@ export function OrderSheetScreen({
 }: ScreenProps<'OrderSheet'>) {
   const { channel } = route.params;
   const { t } = useTranslation();
-  const [search, setSearch] = useState('');
   const [scannedSku, setScannedSku] = useState<string>();
   const wantsFocus = useRef(false);
   const { draft, byProduct, usual, from, window, time, save } =
@@ -46,7 +45,8 @@ export function OrderSheetScreen({
     from,
     hasUsual ? t('lines.categories.usual') : undefined,
   );
-  const listed = useProductList({ lines: from }, search, categoryIds);
+  const finder = useProductSearch({ lines: from }, categoryIds);
+  const { search, found: listed } = finder;
 
   const searching = search.trim() !== '';
   const showsUsual = isLead && !searching;
@@ -62,7 +62,7 @@ export function OrderSheetScreen({
       {...listed}
       keying={keying}
       // Leaves the box empty for the next scan.
-      onDone={search === scannedSku ? () => setSearch('') : undefined}
+      onDone={search === scannedSku ? () => finder.replace('') : undefined}
       title={t(`common.dcLines.${channel}`)}
       // No row is offered before the draft says what it holds.
       query={draft.data ? (showsUsual ? usualGroups : listed.query) : draft}
@@ -81,12 +81,10 @@ export function OrderSheetScreen({
         <>
           <ProductSearch
             label={t('lines.search.label')}
-            assortment={{ lines: from }}
-            search={search}
-            onSearch={setSearch}
+            finder={finder}
             wantsFocus={wantsFocus}
             onPick={product => {
-              setSearch(product.sku);
+              finder.replace(product.sku);
               setScannedSku(product.sku);
               void keying.moveTo(itemOf(product));
             }}

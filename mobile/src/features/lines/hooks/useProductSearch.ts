@@ -1,0 +1,72 @@
+import { type RefObject, useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
+
+import type { Assortment } from '@/data/catalogue';
+import { useReadAhead } from '@/data/hooks';
+import { oneAtATime } from '@/outbox/oneAtATime';
+
+import {
+  type ProductList,
+  productsToList,
+  useProductList,
+} from './useProductList';
+
+export interface Finder {
+  assortment: Assortment;
+  /** The text that `found` answers. */
+  search: string;
+  found: ProductList;
+  field: RefObject<TextInput | null>;
+  typed(): string;
+  /** The box has this text now. */
+  hear(text: string): void;
+  /** Searches at once. The box shows the text when it is next built; an empty one clears it now. */
+  replace(text: string): void;
+}
+
+/**
+ * The products of a search, or else of some categories. The search follows the
+ * typed text once its products have been read, so a key costs one drawing
+ * rather than two, and keys that come during a read share the next.
+ */
+export function useProductSearch(
+  assortment: Assortment,
+  categoryIds: readonly string[] | undefined,
+  firstSearch = '',
+): Finder {
+  const readAhead = useReadAhead();
+  const field = useRef<TextInput>(null);
+  const [search, setSearch] = useState(firstSearch);
+  const latest = useRef({ assortment, categoryIds });
+  latest.current = { assortment, categoryIds };
+
+  const [typing] = useState(() => {
+    let text = firstSearch;
+    let isReplaced = false;
+    const catchUp = oneAtATime(async () => {
+      const wanted = text;
+      const { current } = latest;
+      isReplaced = false;
+      await readAhead(
+        productsToList(current.assortment, wanted, current.categoryIds),
+      );
+      if (!isReplaced) setSearch(wanted);
+    });
+    return {
+      typed: () => text,
+      hear(next: string) {
+        text = next;
+        void catchUp();
+      },
+      replace(next: string) {
+        text = next;
+        isReplaced = true;
+        if (next === '') field.current?.clear();
+        setSearch(next);
+      },
+    };
+  });
+
+  const found = useProductList(assortment, search, categoryIds);
+  return { assortment, search, found, field, ...typing };
+}
