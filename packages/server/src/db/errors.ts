@@ -20,3 +20,15 @@ export function sqlFailure(error: unknown): SqlFailure | undefined {
     ? (cause as Error & SqlFailure & { severity: unknown })
     : undefined;
 }
+
+export function unavailable(cause: unknown): DatabaseUnavailable {
+  const { message, code } = cause as NodeJS.ErrnoException;
+  return new DatabaseUnavailable(message || code, { cause });
+}
+
+/** Socket errors have no SQLSTATE; classes 08 and 57P mean that the server is going away. */
+export function asUnavailable(error: unknown): unknown {
+  const code = sqlFailure(error)?.code;
+  if (code && !/^(08|57P)/.test(code)) return error;
+  return unavailable(error);
+}

@@ -2,6 +2,7 @@ import pg from 'pg';
 import { serialize } from 'pg-protocol';
 
 import { type Run, valueParsers } from './database';
+import { asUnavailable } from './errors';
 
 const maxPreparedStatements = 500;
 
@@ -47,13 +48,13 @@ class Exchange implements pg.Submittable {
   readonly answered: Promise<void>;
   // pg calls the `handle` members, as it does for its cursors and streams.
   handleReadyForQuery!: () => void;
-  handleError!: (error: Error) => void;
+  private fail!: (error: Error) => void;
   private completed = 0;
 
   constructor() {
     this.answered = new Promise((resolve, reject) => {
       this.handleReadyForQuery = resolve;
-      this.handleError = reject;
+      this.fail = reject;
     });
   }
 
@@ -98,9 +99,24 @@ class Exchange implements pg.Submittable {
   handleEmptyQuery() {
     this.completed++;
   }
+
+  handleError(error: Error) {
+    // Its plan may be closed, or out of date after a migration, so the next use prepares it again.
+    const failed = this.statements[this.completed];
+    if (failed) failed.plan.columns = undefined;
+    this.fail(error);
+  }
 }
 
-function resultOf({ columns, rows, command }: Statement): Result {
+async function resultOf(statement: Statement, { answered }: Exchange) {
+  try {
+    await answered;
+  } catch (error) {
+    // The driver's trace ends at the socket, and ours names the caller.
+    Error.captureStackTrace(error as Error);
+    throw asUnavailable(error);
+  }
+  const { columns, rows, command } = statement;
   for (const cells of rows) {
     columns.forEach(({ parse }, index) => {
       if (cells[index] !== null) cells[index] = parse(cells[index] as string);
@@ -113,7 +129,10 @@ export type RunOnConnection = (
   ...statement: Parameters<Run>
 ) => Promise<Result>;
 
-/** Runs a connection's statements in order; those issued in one tick share an exchange. */
+/**
+ * Runs a connection's statements in order; those issued in one tick share an exchange.
+ * A value that cannot be sent throws at once, before a commit can follow it.
+ */
 export function statementRunner(client: pg.ClientBase): RunOnConnection {
   const plans = new Map<string, Plan>();
   let waiting: Exchange | undefined;
@@ -134,7 +153,7 @@ export function statementRunner(client: pg.ClientBase): RunOnConnection {
   }
   const sendSoon = () => process.nextTick(sendWaiting);
 
-  return async (text, values, prepare) => {
+  return (text, values, prepare) => {
     const statement: Statement = {
       text,
       values: values.map(value => prepareValue(value)),
@@ -147,7 +166,6 @@ export function statementRunner(client: pg.ClientBase): RunOnConnection {
     waiting.statements.push(statement);
     if (!isBusy) sendSoon();
     isBusy = true;
-    await waiting.answered;
-    return resultOf(statement);
+    return resultOf(statement, waiting);
   };
 }

@@ -2,32 +2,10 @@ import pg from 'pg';
 
 import { StartupError } from '../startupError';
 import { createDb, type Database, type Db, type Run } from './database';
-import { DatabaseUnavailable, sqlFailure } from './errors';
+import { DatabaseUnavailable, unavailable } from './errors';
 import { type RunOnConnection, statementRunner } from './exchange';
 
 const poolSize = 20;
-
-/** Socket errors have no SQLSTATE; classes 08 and 57P mean that the server is going away. */
-function asUnavailable(error: unknown) {
-  const code = sqlFailure(error)?.code;
-  if (code && !/^(08|57P)/.test(code)) return error;
-  return unavailable(error);
-}
-
-function unavailable(cause: unknown) {
-  const { message, code } = cause as NodeJS.ErrnoException;
-  return new DatabaseUnavailable(message || code, { cause });
-}
-
-function runnerOf(client: pg.PoolClient): RunOnConnection {
-  const run = statementRunner(client);
-  return (text, values, prepare) =>
-    run(text, values, prepare).catch((error: Error) => {
-      // The driver's trace ends at the socket, and ours names the caller.
-      Error.captureStackTrace(error);
-      throw asUnavailable(error);
-    });
-}
 
 async function inTransaction<Result>(
   run: RunOnConnection,
@@ -36,10 +14,16 @@ async function inTransaction<Result>(
   // Once a statement fails, the ones behind it only report that it did.
   let firstFailure: unknown;
   let isOpen = true;
-  const fail = (error: unknown) => Promise.reject((firstFailure ??= error));
-  const runInside: Run = (text, values, prepare) =>
+  async function runNotingFailure(...statement: Parameters<Run>) {
+    try {
+      return await run(...statement);
+    } catch (error) {
+      throw (firstFailure ??= error);
+    }
+  }
+  const runInside: Run = (...statement) =>
     isOpen
-      ? run(text, values, prepare).catch(fail)
+      ? runNotingFailure(...statement)
       : Promise.reject(new Error('The transaction has ended'));
   const send: Db['send'] = async (text, values) => {
     runInside(text, values, true).catch(() => {});
@@ -49,12 +33,16 @@ async function inTransaction<Result>(
   try {
     const result = await work(createDb(runInside, { send }));
     isOpen = false;
-    const { command } = await run('commit', [], true).catch(fail);
+    // PostgreSQL would commit after a failure on this side, such as a value that cannot be sent.
+    if (firstFailure) throw firstFailure;
+    const { command } = await runNotingFailure('commit', [], true);
     if (command !== 'COMMIT' || firstFailure) throw firstFailure;
     return result;
   } catch (error) {
     isOpen = false;
-    await run('rollback', [], false);
+    // It is skipped if a statement ahead of it in the packet fails. The second goes alone.
+    const rollBack = () => run('rollback', [], false);
+    await rollBack().catch(rollBack);
     throw error;
   }
 }
@@ -95,7 +83,7 @@ export function connectPostgres(connectionString: string): Database {
     const client = await pool
       .connect()
       .catch(error => Promise.reject(unavailable(error)));
-    const run = runners.get(client) ?? runnerOf(client);
+    const run = runners.get(client) ?? statementRunner(client);
     runners.set(client, run);
     let broken = false;
     try {
@@ -104,7 +92,7 @@ export function connectPostgres(connectionString: string): Database {
       broken = error instanceof DatabaseUnavailable;
       throw error;
     } finally {
-      client.release(broken);
+      client.release(broken || client.getTransactionStatus() !== 'I');
     }
   }
 
