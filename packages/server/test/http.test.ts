@@ -188,6 +188,36 @@ test('the browser build is served under /app/, with a strict content policy', as
   }
 });
 
+test('every kind of reply carries the security headers', async () => {
+  const get = (path, headers = {}) =>
+    fetch(server.url + path, { headers, redirect: 'manual' });
+  const office = { authorization: `Bearer ${server.backOfficeKey}` };
+  const script = await get(`/app/${bundle}`);
+  const replies = [
+    script,
+    await get(`/app/${bundle}`, {
+      'if-none-match': script.headers.get('etag'),
+      'cache-control': 'max-age=0',
+    }),
+    await get('/app'),
+    await get('/app/gone.js'),
+    await get('/openapi.json'),
+    await get('/me'),
+    await get('/orders/%zz'),
+    await get(api.exportTable.path.replace(':kind', 'products'), office),
+  ];
+  expect(replies.map(reply => reply.status)).toEqual([
+    200, 304, 302, 404, 200, 401, 400, 200,
+  ]);
+  for (const { headers } of replies) {
+    expect(headers.get('content-security-policy')).toContain(
+      "object-src 'none'",
+    );
+    expect(headers.get('x-content-type-options')).toBe('nosniff');
+    expect(headers.get('x-frame-options')).toBe('DENY');
+  }
+});
+
 test.each([
   [{ PORT: '80a' }, 'PORT must be a whole number'],
   [{ DATABASE_URL: 'mysql://u:secret@db' }, 'must start with postgres://'],
