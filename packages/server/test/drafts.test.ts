@@ -62,6 +62,24 @@ test('colleagues share one draft a line, and their edits to different lines merg
   expect((await hill.call(api.drafts)).items).toEqual([]);
 });
 
+test('a line shows the name that its author has now', async () => {
+  const rename = name =>
+    server.sql(
+      `update profiles set name = $1 where email = 'colleague@example.com'`,
+      [name],
+    );
+  await editDraft(colleague, [await line(pizza, 5)]);
+  await rename('Renamed');
+  const draft = await editDraft(buyer, [await line(pudding, 2, 'pack')]);
+  await rename('Colleague');
+  expect(draft.lines[0].setByName).toBe('Renamed');
+  const order = await colleague.call(
+    api.submitOrder,
+    await submissionOf(colleague, draft),
+  );
+  expect(order.lines[0].setByName).toBe('Colleague');
+});
+
 test('a line takes the last value, never a sum, and keeps its place', async () => {
   await editDraft(buyer, [await line(pizza, 5), await line(pudding, 1)]);
   const { id } = await editDraft(buyer, [

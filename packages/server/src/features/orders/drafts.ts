@@ -136,13 +136,28 @@ async function saveMerge(
     author.profileId,
     // Positions only have to rise, so each version of a draft has a range of its own.
     draft.version * limits.linesPerDocument,
-    ...columnsOf(written, 'productId', 'unit', 'qty', 'pieces', 'piecesPerPack', 'packsPerCarton').map(plainArray),
+    ...columnsOf(
+      written,
+      'productId',
+      'unit',
+      'qty',
+      'pieces',
+      'piecesPerPack',
+      'packsPerCarton',
+    ).map(plainArray),
     plainArray(written.map(line => line.alreadyIn ?? 'null')),
   ]);
   await tx.send(
     `update orders set version = $2, line_count = $3, total_pieces = $4, updated_at = $5, revision = $6
      where id = $1`,
-    [draft.id, saved.version, saved.lineCount, saved.totalPieces, saved.updatedAt, revision],
+    [
+      draft.id,
+      saved.version,
+      saved.lineCount,
+      saved.totalPieces,
+      saved.updatedAt,
+      revision,
+    ],
   );
   return saved;
 }
@@ -157,7 +172,7 @@ export async function editDraft(
   const draft = await openDraft(tx, author, channel, now);
   const productIds = edit.changes.map(change => change.productId);
   const [stored, late, products] = await Promise.all([
-    takeLines(tx, draft),
+    takeLines(tx, draft, author),
     latenessOf(tx, draft, channel, edit),
     lookUpProducts(tx, draft.stamp, productIds),
   ]);

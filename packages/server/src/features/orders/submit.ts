@@ -67,7 +67,7 @@ export async function submitOrder(
     throw draftChanged(header);
   }
 
-  const draft = assemble(header, await takeLines(tx, header));
+  const draft = assemble(header, await takeLines(tx, header, caller));
   const supply = draftSupplyOf(header);
   if (!supply) {
     throw new Refusal(
