@@ -44,7 +44,12 @@ export async function openOffice() {
   return {
     folder,
     url: `http://127.0.0.1:${port}`,
-    run: (args: string[], env: Env = {}) => launch(args, env).ended,
+    /** Lines of progress are left out, since they depend on the machine's speed. */
+    async run(args: string[], env: Env = {}) {
+      const result = await launch(args, env).ended;
+      const progress = /^(Checked|Saving:|Sent) .*…\n/gm;
+      return { ...result, stderr: result.stderr.replace(progress, '') };
+    },
     /** Resolves once the server has printed its address. */
     async serve(args: string[] = [], env: Env = {}) {
       const { child, output, ended, stop } = launch(['serve', ...args], env);
