@@ -1,5 +1,11 @@
-import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import {
+  type ReactNode,
+  type Ref,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
+import { type TextInput, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import { makeStyles, radius, space } from '@/theme';
@@ -8,7 +14,7 @@ import { IconButton } from './Button';
 import { Icon } from './Icon';
 import { Input, type InputProps } from './Input';
 
-interface Props extends Omit<InputProps, 'style'> {
+interface Props extends Omit<InputProps, 'style' | 'ref'> {
   /** Both the placeholder and the name. */
   label: string;
   value: string;
@@ -17,6 +23,7 @@ interface Props extends Omit<InputProps, 'style'> {
   keepsText?: boolean;
   onClear?(): void;
   trailing?: ReactNode;
+  ref?: Ref<Pick<TextInput, 'clear'>>;
 }
 
 export function SearchBox({
@@ -25,9 +32,22 @@ export function SearchBox({
   keepsText,
   onClear,
   trailing,
+  ref,
   ...input
 }: Props) {
-  const [defaultValue] = useState(value);
+  const [defaultValue, setDefaultValue] = useState(value);
+  const field = useRef<TextInput>(null);
+  useImperativeHandle(
+    ref,
+    () => ({
+      clear() {
+        field.current?.clear();
+        // Android runs a command before the mounting of the same frame, which would bring the first text back.
+        setDefaultValue('');
+      },
+    }),
+    [],
+  );
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -41,6 +61,7 @@ export function SearchBox({
         autoCapitalize="none"
         autoCorrect={false}
         {...input}
+        ref={field}
         {...(keepsText ? { defaultValue } : { value })}
         style={styles.input}
       />

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { createRef, useState } from 'react';
 import { RefreshControl } from 'react-native';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
@@ -13,11 +13,13 @@ import {
   Page,
   Picker,
   Row,
+  SearchBox,
   Stepper,
   Text,
   TextField,
   useConfirm,
   useLeaveGuard,
+  withSteadyPress,
 } from '.';
 import { listEntries } from './listEntries';
 
@@ -106,6 +108,37 @@ describe('Page', () => {
     );
     expect(loaded.refresh).toHaveBeenCalledTimes(1);
   });
+});
+
+test('a steady control calls the newest handler without being drawn again', async () => {
+  const draw = jest.fn(props => <Row {...props} />);
+  const Steady = withSteadyPress(draw);
+  const [old, newest] = [jest.fn(), jest.fn()];
+  show(<Steady label="Save" onPress={old} />);
+  screen.rerender(<Steady label="Save" onPress={newest} />);
+  await tap('Save');
+  expect(old).not.toHaveBeenCalled();
+  expect(newest).toHaveBeenCalledTimes(1);
+  expect(draw).toHaveBeenCalledTimes(1);
+});
+
+test('a search box that keeps its text is not set by a late value, and forgets its first text when cleared', () => {
+  const ref = createRef<{ clear(): void }>();
+  const box = value => (
+    <SearchBox
+      keepsText
+      label="Find"
+      onChangeText={() => {}}
+      {...{ ref, value }}
+    />
+  );
+  const field = () => screen.getByLabelText('Find').props;
+  show(box('pea'));
+  screen.rerender(box('peas'));
+  expect(field().value).toBeUndefined();
+  expect(field().defaultValue).toBe('pea');
+  act(() => ref.current.clear());
+  expect(field().defaultValue).toBe('');
 });
 
 describe('ListPage', () => {

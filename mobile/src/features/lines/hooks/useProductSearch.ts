@@ -16,7 +16,7 @@ export interface Finder {
   /** The text that `found` answers. */
   search: string;
   found: ProductList;
-  field: RefObject<TextInput | null>;
+  field: RefObject<Pick<TextInput, 'clear'> | null>;
   typed(): string;
   /** The box has this text now. */
   hear(text: string): void;
@@ -35,7 +35,7 @@ export function useProductSearch(
   firstSearch = '',
 ): Finder {
   const readAhead = useReadAhead();
-  const field = useRef<TextInput>(null);
+  const field: Finder['field'] = useRef(null);
   const [search, setSearch] = useState(firstSearch);
   const latest = useRef({ assortment, categoryIds });
   latest.current = { assortment, categoryIds };
