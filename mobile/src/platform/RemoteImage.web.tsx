@@ -20,7 +20,8 @@ const fetched = new Map<string, string>();
 async function fetchImage({ uri, headers }: ImageSource, signal: AbortSignal) {
   const reply = await fetch(uri, { headers, signal });
   const bytes = await reply.blob();
-  if (!reply.ok || fetched.has(uri)) return;
+  // A Wi-Fi login page also answers 200, and must not be kept as the picture.
+  if (!reply.ok || !bytes.type.startsWith('image/') || fetched.has(uri)) return;
   fetched.set(uri, URL.createObjectURL(bytes));
   for (const [oldest, address] of fetched) {
     if (fetched.size <= mostKept) break;
