@@ -216,6 +216,52 @@ test('150 usual items take two key presses each, and the server holds exactly th
   expect(lines.map(({ sku, qty }) => ({ sku, qty }))).toEqual(wanted);
 });
 
+test('the catalogue grows as it is scrolled, and a search starts it again from the top', async ({
+  server,
+  phoneOf,
+}) => {
+  await addProducts(server, 70);
+  await server.sql(
+    `update products set name = 'Item ' || lpad(substr(sku, 3), 2, '0') where sku like 'P-%'`,
+  );
+  const page = await phoneOf(riverside);
+  await button(page, 'New order').click();
+  await button(page, /^Frozen/).click();
+  const searchBox = page.getByRole('searchbox').filter({ visible: true });
+  await searchBox.pressSequentially('item');
+  await button(page, /^Item 01/).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 3_000);
+    await expect(button(page, /^Item 70/)).toBeInViewport({ timeout: 500 });
+  }).toPass();
+
+  await searchBox.pressSequentially(' 07');
+  await expect(button(page, /^Item 07/)).toBeInViewport();
+  await button(page, 'Search all lines').click();
+  await expect(searchBox).toHaveValue('item 07');
+  await button(page, 'Clear search').click();
+  await expect(searchBox).toHaveValue('');
+  await expect(button(page, /^Eggs/)).toBeVisible();
+});
+
+test('a slow drag turns a product’s photos', async ({ server, phoneOf }) => {
+  await server.sql(
+    `update products set photo_paths = '{/media/front.jpg,/media/back.jpg}'`,
+  );
+  const page = await phoneOf(riverside);
+  await button(page, 'New order').click();
+  await button(page, /^Frozen/).click();
+  await button(page, /Margherita pizza/).click();
+  const photo = (name: string) => page.getByRole('img', { name });
+  await photo('Photo 1 of 2').hover({ position: { x: 340, y: 80 } });
+  await page.mouse.down();
+  await page.mouse.move(60, 160, { steps: 12 });
+  // The finger rests before it lifts, so the drag has no speed.
+  await page.waitForTimeout(300);
+  await page.mouse.up();
+  await expect(photo('Photo 2 of 2')).toBeInViewport({ ratio: 0.99 });
+});
+
 test('what is typed is checked, and saved on leaving the row, the screen or the app', async ({
   server,
   phoneOf,

@@ -44,6 +44,10 @@ export function PhotoCarousel({ paths }: { paths: string[] }) {
           <Carousel
             data={paths}
             loop={false}
+            // By default a drag that comes to rest springs back, however far it went.
+            snapMode="nearest"
+            snapMomentum={0.2}
+            overscrollEnabled={false}
             progress={progress}
             style={{ width, height }}
             // Leaves upward drags to the page.
