@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import {
   type AccessibilityProps,
   Platform,
@@ -6,6 +5,7 @@ import {
   type ViewProps,
   type ViewStyle,
 } from 'react-native';
+import type { ReactNode } from 'react';
 import { TouchableRipple } from 'react-native-paper';
 
 import { useTheme } from '@/theme';

@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { FlashListProps } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
 
 import { space } from '@/theme';
 
