@@ -1,4 +1,4 @@
-import { type ReactNode, useCallback, useEffect, useRef } from 'react';
+import { type ReactNode, useCallback, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Amount, DcLine, Product } from '@outlet-link/domain';
@@ -34,7 +34,8 @@ export function ProductBrowser({
   const { t } = useTranslation();
   const grid = useRef<Pick<ListHandle, 'scrollToTop'>>(null);
   const categoryIds = 'chips' in browsing ? browsing.categoryIds : [];
-  const finder = useProductSearch({ lines }, categoryIds, firstSearch);
+  const assortment = useMemo(() => ({ lines }), [lines]);
+  const finder = useProductSearch(assortment, categoryIds, firstSearch);
   const { search, typed, found } = finder;
   const searching = search.trim() !== '';
   const searchAll = useCallback(

@@ -1,4 +1,4 @@
-import type { RefObject } from 'react';
+import { memo, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Product } from '@outlet-link/domain';
@@ -23,7 +23,19 @@ interface Props {
   wantsFocus?: RefObject<boolean>;
 }
 
-export function ProductSearch({ label, finder, onPick, wantsFocus }: Props) {
+/** The box keeps its own text, so of the search it shows only whether there is one. */
+const looksTheSame = (before: Props, after: Props) =>
+  before.label === after.label &&
+  before.onPick === after.onPick &&
+  before.finder.assortment === after.finder.assortment &&
+  !before.finder.search === !after.finder.search;
+
+export const ProductSearch = memo(function ProductSearch({
+  label,
+  finder,
+  onPick,
+  wantsFocus,
+}: Props) {
   const { t } = useTranslation();
   const { assortment } = finder;
   const account = useAccount();
@@ -67,4 +79,4 @@ export function ProductSearch({ label, finder, onPick, wantsFocus }: Props) {
       }
     />
   );
-}
+}, looksTheSame);

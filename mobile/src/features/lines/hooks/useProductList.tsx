@@ -10,7 +10,8 @@ import { i18n } from '@/i18n';
 
 import { CatalogueLoad } from '../components/CatalogueLoad';
 
-const firstPage = 30;
+/** Two screens of rows: with fewer, a list would ask for more at once. */
+const firstPage = 20;
 
 /** Spreads into a list's page. */
 export interface ProductList {
