@@ -1,6 +1,7 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { act, renderHook } from '@testing-library/react-native';
 
+import { Poller } from '@/data/core/poller';
 import { AccountProvider, PhoneProvider } from '@/data/hooks';
 import { useProductSearch } from '@/features/lines/hooks/useProductSearch';
 
@@ -35,7 +36,9 @@ async function openSearch() {
   const store = configureStore({
     reducer: () => ({ sync: { offline: false } }),
   });
-  const phone = { db, store, current: { account: { db, scope: 'outlet' } } };
+  const account = { db, scope: 'outlet' };
+  const poller = new Poller(account as never, [], async () => {});
+  const phone = { db, store, current: { account, poller } };
   const drawn = [];
   const { result } = renderHook(
     () => {

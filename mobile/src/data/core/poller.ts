@@ -10,6 +10,7 @@ const pollEveryMs = 30_000;
 /** A phone that has a network but no answer finds out sooner that the server is back. */
 const pollOfflineEveryMs = 8_000;
 const settleMs = 3_000;
+const typingPauseMs = 2_000;
 const pruneEveryMs = 24 * 3_600_000;
 
 /** Keeps an account's stored data fresh while the app is in front. */
@@ -18,6 +19,7 @@ export class Poller {
   private timer?: ReturnType<typeof setTimeout>;
   private running = false;
   private prunedAt = 0;
+  private typedAt = -Infinity;
 
   constructor(
     private readonly account: Account,
@@ -48,6 +50,11 @@ export class Poller {
     if (this.running) this.timer = setTimeout(this.poll, settleMs);
   }
 
+  /** A poll delays the keys that meet it, so the next one waits for a pause in the typing. */
+  noteTyping(): void {
+    this.typedAt = performance.now();
+  }
+
   start(): void {
     this.running = true;
     void this.poll();
@@ -67,8 +74,17 @@ export class Poller {
     if (!this.running) return;
     // A call of `soon` during this round stands.
     this.timer ??= setTimeout(
-      this.poll,
+      () => this.pollInPause(pollEveryMs),
       reached ? pollEveryMs : pollOfflineEveryMs,
+    );
+  }
+
+  private pollInPause(patienceMs: number): void {
+    const isTyping = performance.now() - this.typedAt < typingPauseMs;
+    if (!isTyping || patienceMs <= 0) return void this.poll();
+    this.timer = setTimeout(
+      () => this.pollInPause(patienceMs - typingPauseMs),
+      typingPauseMs,
     );
   }
 

@@ -2,7 +2,7 @@ import { type RefObject, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 
 import type { Assortment } from '@/data/catalogue';
-import { useReadAhead } from '@/data/hooks';
+import { usePosting, useReadAhead } from '@/data/hooks';
 import { oneAtATime } from '@/outbox/oneAtATime';
 
 import {
@@ -35,6 +35,7 @@ export function useProductSearch(
   firstSearch = '',
 ): Finder {
   const readAhead = useReadAhead();
+  const { poller } = usePosting();
   const field: Finder['field'] = useRef(null);
   const [search, setSearch] = useState(firstSearch);
   const latest = useRef({ assortment, categoryIds });
@@ -56,6 +57,7 @@ export function useProductSearch(
       typed: () => text,
       hear(next: string) {
         text = next;
+        poller.noteTyping();
         void catchUp();
       },
       replace(next: string) {
