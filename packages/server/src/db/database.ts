@@ -19,8 +19,15 @@ export interface Db {
   send(text: string, values: unknown[]): Promise<void>;
   /** Drizzle's query builder on the same connection. */
   readonly orm: PgRemoteDatabase;
-  /** Commits unless `work` throws. Inside a transaction, joins it. */
-  transaction<Result>(work: (tx: Db) => Promise<Result>): Promise<Result>;
+  /**
+   * Commits unless `work` throws. Inside a transaction, joins it. Work that
+   * changes only one owner's rows, and reads no other owner's, may name that owner.
+   * It can then share a commit with other such work, and may be run twice.
+   */
+  transaction<Result>(
+    work: (tx: Db) => Promise<Result>,
+    options?: { confinedTo?: string },
+  ): Promise<Result>;
 }
 
 export interface Database extends Db {

@@ -4,6 +4,7 @@ import { StartupError } from '../startupError';
 import { createDb, type Database, type Db, type Run } from './database';
 import { DatabaseUnavailable, unavailable } from './errors';
 import { type RunOnConnection, statementRunner } from './exchange';
+import { withSharedCommits } from './sharedCommits';
 
 const poolSize = 20;
 
@@ -99,7 +100,9 @@ export function connectPostgres(connectionString: string): Database {
   const db = createDb(
     (...statement) => withConnection(run => run(...statement)),
     {
-      transaction: work => withConnection(run => inTransaction(run, work)),
+      transaction: withSharedCommits(work =>
+        withConnection(run => inTransaction(run, work)),
+      ),
     },
   );
   return Object.assign(db, { close: () => pool.end() });

@@ -14,6 +14,8 @@ interface Write {
   target: string;
   body: string | Uint8Array;
   at: Date;
+  /** For `Db.transaction`. */
+  confinedTo?: string;
 }
 
 const shortHash = (prefix: string, content: string | Uint8Array) =>
@@ -50,14 +52,17 @@ export async function writeOnce<Result>(
   const id = shortHash(write.owner, write.key);
   const requestHash = shortHash(write.target, write.body);
   try {
-    return await db.transaction(async tx => {
-      const result = await perform(tx);
-      await tx.send(
-        'insert into idempotent_writes (id, request_hash, outcome, created_at) values ($1, $2, $3, $4)',
-        [id, requestHash, JSON.stringify(keep(result) ?? null), write.at],
-      );
-      return result;
-    });
+    return await db.transaction(
+      async tx => {
+        const result = await perform(tx);
+        await tx.send(
+          'insert into idempotent_writes (id, request_hash, outcome, created_at) values ($1, $2, $3, $4)',
+          [id, requestHash, JSON.stringify(keep(result) ?? null), write.at],
+        );
+        return result;
+      },
+      { confinedTo: write.confinedTo },
+    );
   } catch (error) {
     const [first] = await db.query<{ isSame: boolean; outcome: unknown }>(
       'select request_hash = $2 as is_same, outcome from idempotent_writes where id = $1',

@@ -52,6 +52,8 @@ interface Definition<
   upload?(context: Context<E, A>): Promise<U>;
   /** A write may be run and rolled back, so it must change nothing outside the database. */
   handle(context: Context<E, A> & { upload: U }): Promise<Result<E>>;
+  /** The outlet, if a write that succeeds touches no other's documents. Under load it then shares a commit. */
+  confinedTo?(context: Context<E, A>): string;
   /**
    * A write runs in one transaction with its Idempotency-Key, and by default its
    * whole reply is kept for replays. `keep` and `restore` keep less. With 'never'
@@ -86,10 +88,8 @@ export function route<
   const A extends Access,
   U extends Upload = never,
   Kept = never,
->(
-  endpoint: E,
-  { access, upload: receive, handle, replay }: Definition<E, A, U, Kept>,
-): Route {
+>(endpoint: E, definition: Definition<E, A, U, Kept>): Route {
+  const { access, upload: receive, handle, replay } = definition;
   const answer: Route['answer'] = async (services, request, reply) => {
     const { caller, params, query, body, arrivedAt: now, log } = request;
     const { db, settings, clock } = services;
@@ -116,13 +116,15 @@ export function route<
       return handle({ ...context, db: tx, upload });
     };
     const key = request.headers[headerNames.idempotencyKey];
-    if (!key) return db.transaction(perform);
+    const confinedTo = definition.confinedTo?.(context);
+    if (!key) return db.transaction(perform, { confinedTo });
     const write = {
       owner: caller.profileId ?? caller.kind,
       key: String(key),
       target: `${request.method} ${request.url}`,
       body: receive ? upload.bytes : request.bodyText,
       at: now,
+      confinedTo,
     };
     return writeOnce(db, write, {
       perform,

@@ -34,6 +34,7 @@ export const orders: Feature = {
     }),
     route(api.editDraft, {
       access: outlet,
+      confinedTo: ({ caller }) => caller.locationId,
       handle: ({ db, caller, params, body, now }) =>
         editDraft(db, caller, params.channel, body, now),
       // Keeping the whole draft for each line keyed would grow with the square
@@ -48,6 +49,7 @@ export const orders: Feature = {
     }),
     route(api.submitOrder, {
       access: outlet,
+      confinedTo: ({ caller }) => caller.locationId,
       handle: ({ db, caller, params, body, now }) =>
         submitOrder(db, caller, params.id, body, now),
       replay: withoutLines,
