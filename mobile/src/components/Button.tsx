@@ -1,5 +1,4 @@
-import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { type IconName, radius, size, space, useTheme } from '@/theme';
 
@@ -52,7 +51,7 @@ export const Button = withSteadyPress(function Button({
     >
       {working ? (
         <View aria-hidden>
-          <ActivityIndicator size={18} color={ink} />
+          <ActivityIndicator color={ink} />
         </View>
       ) : (
         icon && <Icon name={icon} tone={inks[variant]} size={20} />

@@ -1,8 +1,7 @@
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native-paper';
 
-import { type IconName, makeStyles, radius, space } from '@/theme';
+import { type IconName, makeStyles, radius, space, useTheme } from '@/theme';
 
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -47,9 +46,11 @@ export function EmptyState({
 
 export function Loading() {
   const { t } = useTranslation();
+  const { color } = useTheme().tones.accent;
   return (
     <View style={useStyles().state}>
-      <ActivityIndicator aria-label={t('common.loading')} size={28} />
+      {/* In browsers, Paper's spinner redraws through React at each frame, and delays what it waits for. */}
+      <ActivityIndicator accessible aria-label={t('common.loading')} size="large" color={color} />
     </View>
   );
 }

@@ -9,11 +9,13 @@ import { SyncBanner, SyncButton } from '@/features/sync/components/SyncStatus';
 import { useAppState } from '@/state/store';
 
 import { AppNavigator } from './AppNavigator';
+import { useHomeIsRead } from './useHomeIsRead';
 import { usePush } from './usePush';
 
 function SignedIn({ profile }: { profile: Profile }) {
   const signOut = useSignOut();
   usePush();
+  if (!useHomeIsRead(profile.role)) return null;
   return (
     <AppNavigator
       role={profile.role}
