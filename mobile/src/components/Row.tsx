@@ -16,7 +16,8 @@ const labelTones = {
 } as const;
 
 interface RowProps {
-  label: string;
+  /** Text, or a component that gives only text. */
+  label: ReactNode;
   tone?: keyof typeof labelTones;
   strong?: boolean;
   struck?: boolean;

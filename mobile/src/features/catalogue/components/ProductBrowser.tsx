@@ -35,7 +35,10 @@ export function ProductBrowser({
   const grid = useRef<Pick<ListHandle, 'scrollToTop'>>(null);
   const categoryIds = 'chips' in browsing ? browsing.categoryIds : [];
   const assortment = useMemo(() => ({ lines }), [lines]);
-  const finder = useProductSearch(assortment, categoryIds, firstSearch);
+  const finder = useProductSearch(assortment, categoryIds, {
+    firstSearch,
+    shownAs: 'cards',
+  });
   const { search, typed, found } = finder;
   const searching = search.trim() !== '';
   const searchAll = useCallback(

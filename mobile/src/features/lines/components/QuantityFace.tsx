@@ -1,4 +1,4 @@
-import { createContext, use } from 'react';
+import { createContext, memo, use } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import type { Unit } from '@outlet-link/domain';
@@ -10,10 +10,7 @@ import { makeStyles, radius, size, space, type Tone } from '@/theme';
 
 import { nameText } from '../lineText';
 
-/** What a key can change. It goes straight to the row's two texts, past the row around them. */
-interface Reading {
-  detail: string;
-  detailTone: Tone | undefined;
+interface Entry {
   typed: string;
   unit: Unit;
   isOpen: boolean;
@@ -21,10 +18,28 @@ interface Reading {
   isInvalid: boolean;
 }
 
+/** What a digit or a search can change. It goes straight to the row's parts, past the row around them. */
+interface Reading {
+  name: string;
+  photoPath: string | undefined;
+  detail: string;
+  detailTone: Tone | undefined;
+  entry: Entry;
+}
+
 const Shown = createContext<Reading | null>(null);
+const useReading = () => use(Shown) as Reading;
+
+function Name() {
+  return nameText(useReading().name);
+}
+
+function Photo() {
+  return <Picture source={usePhoto(useReading().photoPath, 'thumb')} />;
+}
 
 function Detail() {
-  const { detail, detailTone } = use(Shown) as Reading;
+  const { detail, detailTone } = useReading();
   return (
     detail !== '' && (
       <Text variant="caption" tone={detailTone ?? 'muted'}>
@@ -34,8 +49,17 @@ function Detail() {
   );
 }
 
-function Box() {
-  const { typed, unit, isOpen, isSelected, isInvalid } = use(Shown) as Reading;
+function Quantity() {
+  return <Box {...useReading().entry} />;
+}
+
+const Box = memo(function Box({
+  typed,
+  unit,
+  isOpen,
+  isSelected,
+  isInvalid,
+}: Entry) {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   return (
@@ -59,41 +83,35 @@ function Box() {
       </Text>
     </View>
   );
-}
-
-interface FrameProps {
-  sku: string;
-  name: string;
-  photoPath: string | undefined;
-  onPress(): void;
-}
+});
 
 const RowFrame = withSteadyPress(function RowFrame({
-  sku,
-  name,
-  photoPath,
   onPress,
-}: FrameProps) {
+}: {
+  onPress(): void;
+}) {
   return (
     <Row
-      testID={`line-${sku}`}
-      leading={<Picture source={usePhoto(photoPath, 'thumb')} />}
-      label={nameText(name)}
+      leading={<Photo />}
+      label={<Name />}
       detail={<Detail />}
-      value={<Box />}
+      value={<Quantity />}
       onPress={onPress}
     />
   );
 });
 
 export function QuantityFace({
-  reading,
-  ...frame
-}: FrameProps & { reading: Reading }) {
+  sku,
+  onPress,
+  ...reading
+}: Reading & { sku: string; onPress(): void }) {
   return (
-    <Shown value={reading}>
-      <RowFrame {...frame} />
-    </Shown>
+    <View testID={`line-${sku}`}>
+      <Shown value={reading}>
+        <RowFrame onPress={onPress} />
+      </Shown>
+    </View>
   );
 }
 

@@ -40,6 +40,8 @@ function detailOf(
   const pieces = amount ? piecesOf(amount, product) : 0;
   const unusual = usual && isUnusuallyLarge(pieces, usual.medianPieces);
   const beside = (other: Amount) => ({ amount: amountBeside(other, unit) });
+  // The box already says how many pieces a line in pieces has.
+  const packed = amount?.unit === 'piece' ? null : amount;
   const parts =
     history && usual
       ? [
@@ -52,9 +54,9 @@ function detailOf(
               'lines.onOrder',
               beside(amountOf(usual.onOrderPieces, product, unit)),
             ),
-          amount && piecesText(pieces),
+          packed && piecesText(pieces),
         ]
-      : [amount ? sumText(amount, product) : product.sku];
+      : [packed ? sumText(packed, product) : product.sku];
   const usually =
     unusual &&
     i18n.t('lines.usually', {
@@ -92,12 +94,13 @@ export const QuantityRow = memo(function QuantityRow(props: Props) {
 
   return (
     <QuantityFace
-      reading={{
-        detail:
-          error && entry?.held
-            ? i18n.t('lines.held', { error })
-            : (error ?? detail.text),
-        detailTone: error ? 'danger' : detail.tone,
+      detail={
+        error && entry?.held
+          ? i18n.t('lines.held', { error })
+          : (error ?? detail.text)
+      }
+      detailTone={error ? 'danger' : detail.tone}
+      entry={{
         typed: text,
         unit,
         isOpen: !!entry,

@@ -10,8 +10,8 @@ import { i18n } from '@/i18n';
 
 import { CatalogueLoad } from '../components/CatalogueLoad';
 
-/** Two screens of rows: with fewer, a list would ask for more at once. */
-const firstPage = 20;
+/** Two screens of each: with fewer, a list would ask for more at once. */
+export const firstPages = { cards: 20, rows: 32 };
 
 /** Spreads into a list's page. */
 export interface ProductList {
@@ -36,7 +36,7 @@ export function productsToList(
   assortment: Assortment,
   search: string,
   categoryIds: readonly string[] | undefined,
-  limit = firstPage,
+  limit: number,
 ): Source<Product[]> {
   const words = search.trim();
   return productList(
@@ -54,8 +54,9 @@ export function useProductList(
   assortment: Assortment,
   search: string,
   categoryIds: readonly string[] | undefined,
+  firstPage: number,
 ): ProductList {
-  const { key } = productsToList(assortment, search, categoryIds);
+  const { key } = productsToList(assortment, search, categoryIds, firstPage);
   const [grown, setGrown] = useState({ key, limit: firstPage });
   const limit = grown.key === key ? grown.limit : firstPage;
   const query = useData(

@@ -6,6 +6,7 @@ import { usePosting, useReadAhead } from '@/data/hooks';
 import { oneAtATime } from '@/outbox/oneAtATime';
 
 import {
+  firstPages,
   type ProductList,
   productsToList,
   useProductList,
@@ -24,6 +25,11 @@ export interface Finder {
   replace(text: string): void;
 }
 
+interface Options {
+  firstSearch?: string;
+  shownAs?: keyof typeof firstPages;
+}
+
 /**
  * The products of a search, or else of some categories. The search follows the
  * typed text once its products have been read, so a key costs one drawing
@@ -32,8 +38,9 @@ export interface Finder {
 export function useProductSearch(
   assortment: Assortment,
   categoryIds: readonly string[] | undefined,
-  firstSearch = '',
+  { firstSearch = '', shownAs = 'rows' }: Options = {},
 ): Finder {
+  const firstPage = firstPages[shownAs];
   const readAhead = useReadAhead();
   const { poller } = usePosting();
   const field: Finder['field'] = useRef(null);
@@ -49,7 +56,12 @@ export function useProductSearch(
       const { current } = latest;
       isReplaced = false;
       await readAhead(
-        productsToList(current.assortment, wanted, current.categoryIds),
+        productsToList(
+          current.assortment,
+          wanted,
+          current.categoryIds,
+          firstPage,
+        ),
       );
       if (!isReplaced) setSearch(wanted);
     });
@@ -69,6 +81,6 @@ export function useProductSearch(
     };
   });
 
-  const found = useProductList(assortment, search, categoryIds);
+  const found = useProductList(assortment, search, categoryIds, firstPage);
   return { assortment, search, found, field, ...typing };
 }
