@@ -77,8 +77,17 @@ test('Acceptance check 9: Offline write-off', async ({ phoneOf, server }) => {
   const manager = await phoneOf('manager@example.com');
   await openFromMenu(manager, 'Write-offs');
   await expect(button(manager, 'New write-off')).toHaveCount(0);
+  const noPhoto = server.faults.inject(
+    { status: 503 },
+    { on: api.photo, times: Infinity },
+  );
   await button(manager, /WO-\d+ · Damaged/).click();
   await expect(shown(manager, 'Margherita pizza 350 g')).toBeVisible();
+  // A photo that could not be fetched comes when the connection does.
+  await noPhoto.reached;
+  await manager.context().setOffline(true);
+  noPhoto.clear();
+  await manager.context().setOffline(false);
   await expectPhotoDrawn(manager);
   await expectAccessible(manager);
 });

@@ -244,7 +244,10 @@ test('the catalogue grows as it is scrolled, and a search starts it again from t
   await expect(button(page, /^Eggs/)).toBeVisible();
 });
 
-test('a slow drag turns a product’s photos', async ({ server, phoneOf }) => {
+test('a slow drag turns a product’s photos, and an upward swipe on them scrolls the page', async ({
+  server,
+  phoneOf,
+}) => {
   await server.sql(
     `update products set photo_paths = '{/media/front.jpg,/media/back.jpg}'`,
   );
@@ -260,6 +263,17 @@ test('a slow drag turns a product’s photos', async ({ server, phoneOf }) => {
   await page.waitForTimeout(300);
   await page.mouse.up();
   await expect(photo('Photo 2 of 2')).toBeInViewport({ ratio: 0.99 });
+
+  await page.setViewportSize({ width: 390, height: 500 });
+  await expect(photo('Photo 2 of 2')).toBeInViewport({ ratio: 0.99 });
+  const touch = await page.context().newCDPSession(page);
+  for (const y of [220, 190, 160, 130, 100, 70]) {
+    await touch.send('Input.dispatchTouchEvent', {
+      type: y === 220 ? 'touchStart' : 'touchMove',
+      touchPoints: [{ x: 195, y }],
+    });
+  }
+  await expect(photo('Photo 2 of 2')).not.toBeInViewport({ ratio: 0.9 });
 });
 
 test('what is typed is checked, and saved on leaving the row, the screen or the app', async ({

@@ -50,7 +50,12 @@ export function Loading() {
   return (
     <View style={useStyles().state}>
       {/* In browsers, Paper's spinner redraws through React at each frame, and delays what it waits for. */}
-      <ActivityIndicator accessible aria-label={t('common.loading')} size="large" color={color} />
+      <ActivityIndicator
+        accessible
+        aria-label={t('common.loading')}
+        size="large"
+        color={color}
+      />
     </View>
   );
 }

@@ -48,11 +48,14 @@ export function RemoteImage({
   useEffect(() => {
     if (!source || address) return;
     const request = new AbortController();
+    const { signal } = request;
+    // Without its image, the placeholder stays.
+    const load = () => fetchImage(source, signal).then(showArrival, () => {});
     const timer = setTimeout(
-      // Without its image, the placeholder stays.
-      () => fetchImage(source, request.signal).then(showArrival, () => {}),
+      load,
       source.uri === firstUri.current ? 0 : restMs,
     );
+    window.addEventListener('online', load, { signal });
     return () => {
       clearTimeout(timer);
       request.abort();

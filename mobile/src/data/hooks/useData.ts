@@ -131,11 +131,14 @@ const keptAheadMs = 1_000;
 export function useReadAhead(): <Data>(source: Source<Data>) => Promise<void> {
   const queries = useQueryClient();
   const { account } = usePosting();
-  return useCallback(source =>
-    queries.prefetchQuery({
-      ...queryOf(account, source, true),
-      gcTime: keptAheadMs,
-    }), [account, queries]);
+  return useCallback(
+    source =>
+      queries.prefetchQuery({
+        ...queryOf(account, source, true),
+        gcTime: keptAheadMs,
+      }),
+    [account, queries],
+  );
 }
 
 /** The banner or the sign-in screen already says so. */

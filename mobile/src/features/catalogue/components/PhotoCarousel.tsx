@@ -51,9 +51,10 @@ export function PhotoCarousel({ paths }: { paths: string[] }) {
             progress={progress}
             style={{ width, height }}
             // Leaves upward drags to the page.
-            onConfigurePanGesture={gesture =>
-              void gesture.activeOffsetX([-10, 10])
-            }
+            onConfigurePanGesture={gesture => {
+              gesture.activeOffsetX([-10, 10]);
+              gesture.config.touchAction = 'pan-y';
+            }}
             renderItem={({ item, index }) => photo(item, index)}
           />
           <Pagination
