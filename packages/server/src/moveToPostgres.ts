@@ -21,6 +21,12 @@ export async function moveToPostgres({
   if (!existsSync(embeddedFolder(dataDir))) {
     throw new StartupError(`There is no embedded database in ${dataDir}`);
   }
+  // Its copy lacks everything that has happened since.
+  if (existsSync(movedMarker(dataDir))) {
+    throw new StartupError(
+      `This chain has already moved to PostgreSQL. Back that database up and restore it, or delete ${movedMarker(dataDir)} to move the old copy`,
+    );
+  }
   const postgres = connectPostgres(databaseUrl);
   const embedded = await openEmbedded(dataDir);
   try {

@@ -1,5 +1,6 @@
 import { execFile } from 'node:child_process';
-import { join } from 'node:path';
+import { readFile, writeFile } from 'node:fs/promises';
+import { delimiter, dirname, join } from 'node:path';
 import { promisify } from 'node:util';
 
 import pg from 'pg';
@@ -17,7 +18,22 @@ import {
 import { createDeployment, setUpChain } from './deployed';
 import { editDraft, pizza, refusalOf, submit } from './ordering';
 
-const run = (name, ...args) => promisify(execFile)(postgresProgram(name), args);
+/** Runs the manual's block of commands that mentions `program`, as written. */
+async function followManual(program, folder, settings) {
+  const manual = await readFile(
+    new URL('../../../docs/deployment.md', import.meta.url),
+    'utf8',
+  );
+  const commands = [...manual.matchAll(/```sh\n([^]*?)```/g)]
+    .map(([, block]) => block)
+    .find(block => block.includes(program));
+  const PATH = dirname(postgresProgram(program)) + delimiter + process.env.PATH;
+  await promisify(execFile)('sh', ['-ec', commands], {
+    cwd: folder,
+    env: { PATH, ...settings },
+  });
+}
+
 const renamePizza = (office, name) =>
   office.call(api.importTable, {
     params: { kind: 'products' },
@@ -158,23 +174,23 @@ describe.runIf(process.env.TEST_DATABASE_URL)('on PostgreSQL', () => {
     expect(await buyer.call(api.order, { params: order })).toEqual(order);
   });
 
-  test('a backup restores, and phones that were ahead of it load the catalogue afresh', async () => {
+  test('the latest backup restores by the manual, and phones that were ahead of it load the catalogue afresh', async () => {
+    const backUp = () => followManual('pg_dump', deployment.folder, settings);
+    await backUp();
     const order = await chain.orderAt(first);
-    const file = join(deployment.folder, 'backup.dump');
-    await run('pg_dump', '--format=custom', '--file', file, postgres.url);
+    const photo = join('photos', 'since-the-first-backup.jpg');
+    await writeFile(join(settings.DATA_DIR, photo), 'picture');
+    await backUp();
     await renamePizza(chain.officeAt(first), 'After the backup');
     const { version } = await chain.buyerAt(first).call(api.products);
 
-    const { url } = await createDatabase(postgres.url);
-    await run(
-      'pg_restore',
-      '--no-owner',
-      '--single-transaction',
-      '--dbname',
-      url,
-      file,
-    );
-    const restored = await deployment.serve({ ...settings, DATABASE_URL: url });
+    const env = {
+      DATABASE_URL: (await createDatabase(postgres.url)).url,
+      DATA_DIR: join(deployment.folder, 'restored'),
+    };
+    await followManual('pg_restore', deployment.folder, env);
+    expect(await readFile(join(env.DATA_DIR, photo), 'utf8')).toBe('picture');
+    const restored = await deployment.serve(env);
     await renamePizza(chain.officeAt(restored), 'After the restore');
 
     const buyer = chain.buyerAt(restored);
@@ -204,11 +220,14 @@ describe.runIf(process.env.TEST_DATABASE_URL)('on PostgreSQL', () => {
 
     const { url } = await createDatabase(postgres.url);
     const env = { DATA_DIR, DATABASE_URL: url };
-    const move = () => moveToPostgres(readSettings(env));
+    const move = (DATABASE_URL = url) =>
+      moveToPostgres(readSettings({ DATA_DIR, DATABASE_URL }));
     await expect(move()).rejects.toThrow('Another Outlet Link server');
     await embedded.stop();
+    await expect(move(postgres.url)).rejects.toThrow('already holds a chain');
     expect(await move()).toBeGreaterThan(30);
-    await expect(move()).rejects.toThrow('already holds a chain');
+    const another = await createDatabase(postgres.url);
+    await expect(move(another.url)).rejects.toThrow('has already moved');
     await expect(
       startServer(readSettings({ DATA_DIR, PORT: '0' })),
     ).rejects.toThrow('has moved to PostgreSQL');
