@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
 
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 
@@ -10,6 +11,7 @@ import {
   editDraft,
   morning,
   pizza,
+  pudding,
   refusalOf,
   setLine,
   statusesOf,
@@ -63,6 +65,12 @@ test('different owners share a commit, and each gets its own result', async () =
   expect(await tallies()).toEqual([1, 2, 3]);
 });
 
+test('the group’s limit on waiting does not stay on its connection', async () => {
+  await Promise.all([add('a', 1), add('b', 2)]);
+  // The pool hands out the connection that it got back last.
+  expect(await db.query('show lock_timeout')).toEqual([{ lockTimeout: '0' }]);
+});
+
 test('one owner’s writes never share a commit', async () => {
   await Promise.all([add('a', 1), add('a', 2), add('b', 4), add('a', 8)]);
   expect(await tallies()).toEqual([11, 4, 0]);
@@ -84,6 +92,18 @@ test.each([
     expect(await tallies()).toEqual([1, 0, 3]);
   },
 );
+
+test('a write is tried again only once its first try has ended', async () => {
+  const steps = [];
+  const slow = add('a', 1, async () => {
+    steps.push('start');
+    await setTimeout(100);
+    steps.push('end');
+  });
+  const refused = add('b', 1, () => Promise.reject(new Error('Refused')));
+  await Promise.allSettled([slow, refused]);
+  expect(steps).toEqual(['start', 'end', 'start', 'end']);
+});
 
 onPostgres('a locked row holds up only its own write', async () => {
   let waiting;
@@ -109,6 +129,54 @@ onPostgres('a lost connection fails all, and none is run again', async () => {
   expect([runs, await tallies()]).toEqual([2, [0, 0, 0]]);
 });
 
+/** Holds the requests at the server, so that their writes start in one turn. */
+async function inOneTurn(requests) {
+  const gate = server.faults.inject('hold-request', { times: requests.length });
+  await expect.poll(() => gate.hits).toBe(requests.length);
+  gate.clear();
+  return Promise.all(requests);
+}
+
+test('two outlets’ edits and submits share a commit, and two colleagues’ do not', async () => {
+  await server.addAccount('sam@example.com', 'outlet', '001');
+  const [riverside, colleague, hill] = ['riverside', 'sam', 'hill'].map(name =>
+    server.as(`${name}@example.com`),
+  );
+  const [pizzas, puddings] = [
+    [await setLine(server, pizza, 1)],
+    [await setLine(server, pudding, 2)],
+  ];
+  const commitsOf = async orders =>
+    db.query('select distinct xmin::text from orders where id = any($1)', [
+      orders.map(order => order.id),
+    ]);
+
+  const drafts = await inOneTurn([
+    editDraft(riverside, pizzas),
+    editDraft(hill, pizzas),
+  ]);
+  expect(await commitsOf(drafts)).toHaveLength(1);
+
+  const [first, second] = [
+    await submissionOf(riverside, drafts[0]),
+    await submissionOf(hill, drafts[1]),
+  ];
+  const orders = await inOneTurn([
+    riverside.call(api.submitOrder, { ...first, key: randomUUID() }),
+    hill.call(api.submitOrder, { ...second, key: randomUUID() }),
+  ]);
+  expect(await commitsOf(orders)).toHaveLength(1);
+
+  await editDraft(riverside, pizzas);
+  await inOneTurn([
+    editDraft(riverside, [{ ...pizzas[0], qty: 3 }]),
+    editDraft(colleague, puddings),
+  ]);
+  expect((await riverside.call(api.drafts)).items).toMatchObject([
+    { version: 4, lineCount: 2, lines: [{ qty: 3 }, { qty: 2 }] },
+  ]);
+});
+
 test('outlets that order at once each get their own answer, beside a refusal and a replay', async () => {
   const buyers = [];
   for (let n = 1; n <= 12; n++) {
@@ -122,7 +190,7 @@ test('outlets that order at once each get their own answer, beside a refusal and
     await buyers.at(-1).call(api.drafts);
   }
   const line = await setLine(server, pizza, 1);
-  const drafts = await Promise.all(
+  const drafts = await inOneTurn(
     buyers.map((buyer, n) => editDraft(buyer, [{ ...line, qty: n + 1 }])),
   );
   const requests = [];
@@ -133,7 +201,7 @@ test('outlets that order at once each get their own answer, beside a refusal and
   const [intruder, replayer] = buyers;
   const first = await replayer.call(api.submitOrder, requests[1]);
 
-  const [refused, ...replies] = await Promise.all([
+  const [refused, ...replies] = await inOneTurn([
     intruder.send(api.submitOrder, { ...requests[2], key: randomUUID() }),
     ...buyers.map((buyer, n) => buyer.send(api.submitOrder, requests[n])),
   ]);
