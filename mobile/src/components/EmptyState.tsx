@@ -52,7 +52,8 @@ export function Loading() {
       {/* In browsers, Paper's spinner redraws through React at each frame, and delays what it waits for. */}
       <ActivityIndicator
         accessible
-        aria-label={t('common.loading')}
+        // On phones, this component does not translate aria-label.
+        accessibilityLabel={t('common.loading')}
         size="large"
         color={color}
       />
