@@ -27,7 +27,7 @@ import type { Source } from './core/source';
 import { deliveries } from './deliveries';
 import { orders } from './orders';
 import { receipts } from './receipts';
-import { returns } from './returns';
+import { returnList, returns } from './returns';
 import { schedule } from './schedule';
 import { TimeText } from './timeText';
 
@@ -38,6 +38,8 @@ export const dashboard: Source<Dashboard> = {
   ...figures,
   topics: [...figures.topics, orders.name, returns.name, 'write-off'],
 };
+
+export const newestToDecide = returnList({ status: 'requested', limit: 3 });
 
 export function incomingOrders(
   query: IncomingOrdersQuery,

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import type { Role } from '@outlet-link/domain';
 
 import type { Source } from '@/data/core/source';
-import { dashboard } from '@/data/dc';
+import { dashboard, newestToDecide } from '@/data/dc';
 import { drafts } from '@/data/drafts';
 import { useReadAhead } from '@/data/hooks';
 import { schedule } from '@/data/schedule';
@@ -13,7 +13,7 @@ import { stops } from '@/data/stops';
 const homeSources: Record<Role, Source<unknown>[]> = {
   outlet: [schedule, drafts],
   driver: [schedule, stops],
-  dc_manager: [schedule, dashboard],
+  dc_manager: [schedule, dashboard, newestToDecide],
 };
 
 /**

@@ -1,17 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
 import { Page, Section, Tile, TileGrid } from '@/components';
-import { dashboard } from '@/data/dc';
+import { dashboard, newestToDecide } from '@/data/dc';
 import { useData, useProfile, useTime } from '@/data/hooks';
-import { returnList } from '@/data/returns';
 import { ReturnRow } from '@/features/lines';
 import type { ScreenProps } from '@/routes';
 import { documentEmblems } from '@/theme';
 
 import { OrdersToday } from '../components/OrdersToday';
 import { WeeksWriteOffs } from '../components/WeeksWriteOffs';
-
-const newestToDecide = returnList({ status: 'requested', limit: 3 });
 
 const returnTiles = [
   { figure: 'returnsToDecide', status: 'requested', ...documentEmblems.return },
