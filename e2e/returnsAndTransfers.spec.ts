@@ -63,7 +63,8 @@ test('Acceptance check 8: return flow', async ({ phoneOf }) => {
   await button(manager, /^Riverside Market/)
     .first()
     .click();
-  await expect(shown(manager, /GR-2001 · 1 piece · Expired/)).toBeVisible();
+  await expect(shown(manager, 'GR-2001 · Expired')).toBeVisible();
+  await expect(shown(manager, /^1 piece$/)).toBeVisible();
   await expectAccessible(manager);
   await tap(manager, 'Reject');
   await manager

@@ -19,7 +19,11 @@ export const LineRow = memo(function LineRow({
     <Row
       leading={<ProductPicture productId={line.productId} />}
       label={nameText(line.name)}
-      detail={[line.sku, piecesText(line.pieces), remark]
+      detail={[
+        line.sku,
+        line.unit !== 'piece' && piecesText(line.pieces),
+        remark,
+      ]
         .filter(Boolean)
         .join(' · ')}
       value={amountText(line)}
