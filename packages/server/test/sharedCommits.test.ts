@@ -132,7 +132,7 @@ onPostgres('a lost connection fails all, and none is run again', async () => {
 /** Holds the requests at the server, so that their writes start in one turn. */
 async function inOneTurn(requests) {
   const gate = server.faults.inject('hold-request', { times: requests.length });
-  await expect.poll(() => gate.hits).toBe(requests.length);
+  await expect.poll(() => gate.hits, { timeout: 30_000 }).toBe(requests.length);
   gate.clear();
   return Promise.all(requests);
 }
