@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { expect, shown, test } from './support/test';
 
-test.use({ serverOptions: { chain: 'demo' } });
+test.use({ serverOptions: { chain: 'demo', now: '2027-01-06T09:00:00Z' } });
 
 const homes = {
   'riverside@example.com': ['Next cut-offs', 'not submitted'],
